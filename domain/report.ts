@@ -1,0 +1,3 @@
+export const REPORT_REASONS = ['offensive', 'spam', 'other'] as const;
+
+export type ReportReason = (typeof REPORT_REASONS)[number];

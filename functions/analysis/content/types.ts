@@ -1,0 +1,14 @@
+import type { Feedback } from '@/domain/feedback';
+
+export interface ContentAnalysis extends Pick<
+  Feedback,
+  'relevance' | 'clarity' | 'keyPointCoverage' | 'structureCoverage'
+> {
+  /** The share of the answer that stays on the question, from 0 to 1. */
+  onTopicShare: number;
+  /** The share of words that repeat or restart an earlier phrase, from 0 to 1. */
+  repetitionShare: number;
+  /** How far the wording claims the speaker's own actions and views, from 0 to 1. */
+  ownership: number;
+  isOffTopic: boolean;
+}

@@ -1,0 +1,29 @@
+import type { TimeSpan, Word } from '@/domain/feedback';
+
+export const SAMPLE_RATE_HZ = 16_000;
+
+export interface Filler extends TimeSpan {
+  type: 'filledPause' | 'fillerPhrase';
+  /** For example "um" or "you know". */
+  text: string;
+}
+
+export interface SpeechAnalysis {
+  /** In time order. Each filled pause appears as the word "um". */
+  words: Word[];
+  /** The count that sets pace. It excludes filled pauses. */
+  wordCount: number;
+  fillers: Filler[];
+  longPauses: TimeSpan[];
+  /** From the first word or filler to the last. */
+  speakingSec: number;
+  /** The share of the answer spent in hesitation pauses, from 0 to 1. */
+  pauseShare: number;
+  pitchVariationSemitones: number;
+  /** From 0 (halting) to 1 (steady). */
+  fluency: number;
+  /** Variation in pitch and loudness, from 0 (monotone) to 1. */
+  expressiveness: number;
+  /** Background noise is too strong for a usable transcript. */
+  isNoisy: boolean;
+}
