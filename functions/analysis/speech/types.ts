@@ -2,6 +2,11 @@ import type { TimeSpan, Word } from '@/domain/feedback';
 
 export const SAMPLE_RATE_HZ = 16_000;
 
+export interface RecognizedWord extends Word {
+  /** The recognizer's posterior probability, from 0 to 1. */
+  confidence: number;
+}
+
 export interface Filler extends TimeSpan {
   type: 'filledPause' | 'fillerPhrase';
   /** For example "um" or "you know". */
