@@ -1,4 +1,5 @@
 import type { Feedback } from '@/domain/feedback';
+import type { Question } from '@/domain/question';
 
 export interface ContentAnalysis extends Pick<
   Feedback,
@@ -11,4 +12,11 @@ export interface ContentAnalysis extends Pick<
   /** How far the wording claims the speaker's own actions and views, from 0 to 1. */
   ownership: number;
   isOffTopic: boolean;
+}
+
+export interface ContentAnalyzer {
+  /** Embeds and caches `question`, so that a later `analyzeContent` embeds only the answer. */
+  prepareQuestion(question: Question): Promise<void>;
+  /** `words` is recognizer output: lower case, unpunctuated and without fillers. */
+  analyzeContent(words: string[], question: Question): Promise<ContentAnalysis>;
 }
