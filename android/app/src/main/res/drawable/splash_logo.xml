@@ -1,0 +1,19 @@
+<!-- assets/logo.svg at 96 dp, centered in the 288 dp splash icon area. -->
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="288dp"
+    android:height="288dp"
+    android:viewportWidth="144"
+    android:viewportHeight="144">
+    <group
+        android:translateX="48"
+        android:translateY="48">
+        <path
+            android:fillColor="@color/accent"
+            android:fillType="evenOdd"
+            android:pathData="M12,0 h24 a12,12 0 0 1 12,12 v24 a12,12 0 0 1 -12,12 h-24 a12,12 0 0 1 -12,-12 v-24 a12,12 0 0 1 12,-12 z" />
+        <path
+            android:fillColor="#FFFFFF"
+            android:fillType="evenOdd"
+            android:pathData="M17,11 h14 a8,8 0 0 1 8,8 v7 a8,8 0 0 1 -8,8 h-8 l-6.4,5.1 a1,1 0 0 1 -1.6,-0.8 v-4.55 A8,8 0 0 1 9,26 v-7 a8,8 0 0 1 8,-8 z M20,17.8 V27.2 a1,1 0 0 0 1.507,0.862 l8,-4.7 a1,1 0 0 0 0,-1.724 l-8,-4.7 A1,1 0 0 0 20,17.8 z" />
+    </group>
+</vector>
