@@ -1,5 +1,5 @@
 import { decodeAudio } from '@/functions/media/decodeAudio';
-import type { MediaTools } from '@/functions/media/mediaTools';
+import { type MediaTools, runMediaTool } from '@/functions/media/mediaTools';
 
 /** ffmpeg and ffprobe as found on `PATH`. */
 export const systemMediaTools: MediaTools = { ffmpegPath: 'ffmpeg', ffprobePath: 'ffprobe' };
@@ -10,4 +10,9 @@ export function decodeAudioFile(filePath: string): Promise<Int16Array> {
     { path: filePath, streamIndex: 0, demuxers: ['flac', 'mov', 'ogg', 'wav'] },
     systemMediaTools,
   );
+}
+
+/** Runs ffmpeg on trusted input, overwriting its output files. Resolves to its standard output. */
+export function runFfmpeg(ffmpegArguments: string[]): Promise<Buffer> {
+  return runMediaTool(systemMediaTools.ffmpegPath, ['-y', ...ffmpegArguments]);
 }

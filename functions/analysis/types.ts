@@ -13,6 +13,13 @@ export interface PipelineRequest {
   onStage(stage: AnalysisStage): void;
 }
 
+export interface PipelineFailure {
+  status: 'failed';
+  failureReason: Extract<FailureReason, 'tooShort' | 'noSpeech' | 'invalidMedia'>;
+  /** The cause in technical terms, for logs. */
+  message?: string;
+}
+
 export type PipelineResult =
   | {
       status: 'scored';
@@ -21,10 +28,7 @@ export type PipelineResult =
       videoPath: string;
       posterPath: string;
     }
-  | {
-      status: 'failed';
-      failureReason: Extract<FailureReason, 'tooShort' | 'noSpeech' | 'invalidMedia'>;
-    };
+  | PipelineFailure;
 
 /** Probes and converts a recording, runs an `Analyzer` on it and applies the score formulas. */
 export interface RecordingPipeline {
