@@ -13,7 +13,7 @@ export interface RecordingOptions {
 }
 
 export interface CameraHandle {
-  /** Resolves once capture has started. Exactly one of the callbacks in `options` follows. */
+  /** Rejects if capture cannot start. Otherwise exactly one of the callbacks in `options` follows. */
   startRecording(options: RecordingOptions): Promise<void>;
   /** Requests the end of the recording. The file is complete only at `onFinished`. */
   stopRecording(): Promise<void>;
@@ -21,15 +21,14 @@ export interface CameraHandle {
 
 export interface CameraProps {
   ref: Ref<CameraHandle>;
+  /** Shows the picture without opening the microphone, so that narration can play. */
+  isPreviewOnly: boolean;
   /** Video and audio are configured, so `startRecording` can be called. */
   onReady(): void;
   onError(failure: CameraFailure): void;
 }
 
-/**
- * The front camera preview, which fills its parent. It holds the microphone while it is mounted,
- * so mount it only after permission is granted and narration has ended.
- */
+/** The front camera preview, which fills its parent. Mount it only after permission is granted. */
 export type Camera = ComponentType<CameraProps>;
 
 export interface Permissions {

@@ -16,3 +16,19 @@ export const mockInterviewSchema = z.object({
 
 export type MockInterview = z.infer<typeof mockInterviewSchema>;
 export type MockInterviewLength = (typeof MOCK_INTERVIEW_LENGTHS)[number];
+
+/** The phone's record of an unfinished interview. */
+export interface InterviewProgress {
+  interview: MockInterview;
+  /** Questions that were answered or skipped. */
+  completedQuestionIds: string[];
+  retakenQuestionIds: string[];
+}
+
+/** Returns -1 once every question is completed. */
+export function findNextQuestionIndex({
+  interview,
+  completedQuestionIds,
+}: InterviewProgress): number {
+  return interview.questionIds.findIndex(questionId => !completedQuestionIds.includes(questionId));
+}

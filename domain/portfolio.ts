@@ -21,3 +21,24 @@ export const portfolioSchema = z.object({
 
 export type Portfolio = z.infer<typeof portfolioSchema>;
 export type PortfolioText = z.infer<typeof portfolioTextSchema>;
+
+export function getPortfolioAttemptIds({ items }: Portfolio): string[] {
+  return [...items]
+    .sort((first, second) => first.position - second.position)
+    .map(item => item.attemptId);
+}
+
+/** Moves `attemptId` by `offset` positions, within the bounds of the list. */
+export function movePortfolioItem(
+  attemptIds: string[],
+  attemptId: string,
+  offset: number,
+): string[] {
+  const index = attemptIds.indexOf(attemptId);
+  if (index === -1) {
+    return attemptIds;
+  }
+  const reorderedIds = attemptIds.filter(id => id !== attemptId);
+  reorderedIds.splice(Math.max(0, index + offset), 0, attemptId);
+  return reorderedIds;
+}

@@ -29,3 +29,7 @@ export const userSchema = z.object({
 });
 
 export type User = z.infer<typeof userSchema>;
+export type ProfileDetails = Pick<User, 'displayName' | 'targetRole'>;
+export type ProfileChanges = Partial<
+  ProfileDetails & Pick<User, 'narrationOn' | 'speechRate' | 'hasAcceptedGuidelines'>
+>;

@@ -1,0 +1,50 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { useDependencies } from '@/dependencies';
+import type { CallableRequest } from '@/domain/callables';
+import {
+  deleteAccount,
+  requestCode,
+  signInWithCode,
+  signInWithPassword,
+  signOutAccount,
+  type PasswordCredentials,
+} from '@/services/authService';
+
+import { useSession, type Session } from '../session/useSession';
+import type { Mutation } from './types';
+
+export function useRequestCode(): Mutation<string> {
+  const { firebase } = useDependencies();
+  return useMutation({ mutationFn: email => requestCode(firebase, email) });
+}
+
+export function useSignInWithCode(): Mutation<CallableRequest<'verifyCode'>> {
+  const { firebase } = useDependencies();
+  return useMutation({ mutationFn: request => signInWithCode(firebase, request) });
+}
+
+export function useSignInWithPassword(): Mutation<PasswordCredentials> {
+  const { firebase } = useDependencies();
+  return useMutation({ mutationFn: credentials => signInWithPassword(firebase, credentials) });
+}
+
+async function endSession(session: Session): Promise<void> {
+  await session.deleteLocalData();
+  await signOutAccount(session.firebase);
+}
+
+export function useSignOut(): Mutation {
+  const session = useSession();
+  return useMutation({ mutationFn: () => endSession(session) });
+}
+
+export function useDeleteAccount(): Mutation {
+  const session = useSession();
+  return useMutation({
+    async mutationFn() {
+      await deleteAccount(session.firebase);
+      await endSession(session);
+    },
+  });
+}
