@@ -1,6 +1,8 @@
 export const DEV_PROJECT_ID = 'demo-rehearsa';
 export const DEV_FUNCTIONS_REGION = 'us-central1';
 export const LOOPBACK_HOST = '127.0.0.1';
+export const DEV_BUCKET_NAME = 'rehearsa';
+export const DEV_SUPPORT_EMAIL = 'support@rehearsa.test';
 
 const BASE_PORTS = {
   auth: 9099,
@@ -15,6 +17,7 @@ const BASE_PORTS = {
   smtp: 1025,
   inbox: 1080,
   preview: 5173,
+  metro: 8081,
 };
 
 export type Ports = typeof BASE_PORTS;
