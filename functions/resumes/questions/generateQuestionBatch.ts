@@ -1,35 +1,140 @@
 import { QUESTION_BATCH_SIZE } from '@/domain/limits';
-import type { Question } from '@/domain/question';
 
-import type { ResumeDetails } from '../parsing/resumeDetails';
+import type { ResumeDetails, SkillKind } from '../parsing/resumeDetails';
+import {
+  type Candidate,
+  createCandidates,
+  createDraft,
+  type QuestionDraft,
+} from './createCandidates';
+import type { ContextType } from './questionTemplates';
 
-export type QuestionDraft = Omit<Question, 'id' | 'ownerId' | 'sourceResumeId'>;
+export type { QuestionDraft };
 
-const OPENINGS = [
-  'Tell me about your best work with',
-  'Describe a hard problem you solved with',
-  'Tell me how you learned',
-  'Describe a mistake you made with',
-  'Tell me about a time you helped someone with',
+const EXPERIENCE_TYPES: ContextType[] = ['role', 'achievement', 'project'];
+const MIN_EXPERIENCE_QUESTION_COUNT = 4;
+
+/** The context that each position of a batch prefers. `undefined` prefers a skill on its own. */
+const PREFERRED_CONTEXT_TYPES: (ContextType | undefined)[] = [
+  'role',
+  undefined,
+  'achievement',
+  undefined,
+  'role',
+  'project',
+  undefined,
+  'achievement',
+  'institution',
+  undefined,
 ];
+const CONTEXT_MISMATCH_COST = 28;
 
-/** Returns the next questions about `details` whose texts are not in `existingTexts`. */
+/** The cost of each earlier question that shares a feature with a candidate. */
+const REPETITION_COSTS = {
+  skill: 12,
+  template: 30,
+  context: 8,
+  pairing: 25,
+  skillKind: 1.5,
+  difficulty: 1,
+  answerType: 1,
+};
+/** Quoting one achievement twice is more noticeable than naming one job twice. */
+const ACHIEVEMENT_REPETITION_COST = 60;
+/** Interviewers ask about these kinds later than about the skills of the job itself. */
+const SKILL_KIND_COSTS: Partial<Record<SkillKind, number>> = {
+  softSkill: 3,
+  unclassified: 6,
+  certification: 6,
+  spokenLanguage: 8,
+};
+/** Skills that nearly every candidate has, or that offer little to discuss. */
+const COMMONPLACE_SKILL =
+  /^(?:(?:Microsoft|MS) )?(?:English|Windows|Mac ?OS|Word|Outlook|Teams|Zoom|Slack|Google Docs|VS Code|Visual Studio(?: Code)?|PyCharm|IntelliJ|Eclipse|typing|filing)$/i;
+const COMMONPLACE_SKILL_COST = 40;
+
+type Feature = keyof typeof REPETITION_COSTS;
+
+function getFeatures({ skill, template, context }: Candidate): Record<Feature, string | undefined> {
+  return {
+    skill: skill.name,
+    template: template.text,
+    context: context?.phrase,
+    pairing: context && `${skill.name} ${context.phrase}`,
+    skillKind: skill.kind,
+    difficulty: template.difficulty,
+    answerType: template.answerType,
+  };
+}
+
+interface RankedCandidate extends Candidate {
+  features: ReturnType<typeof getFeatures>;
+  /** The candidate with the lowest cost is asked next. */
+  cost: number;
+}
+
+function rankCandidate(candidate: Candidate): RankedCandidate {
+  const { skill, skillRank, context } = candidate;
+  const skillCost = COMMONPLACE_SKILL.test(skill.name)
+    ? COMMONPLACE_SKILL_COST
+    : (SKILL_KIND_COSTS[skill.kind] ?? 0);
+  return {
+    ...candidate,
+    features: getFeatures(candidate),
+    cost: skillCost + skillRank + (context?.rank ?? 0),
+  };
+}
+
+/** Removes `asked` from `candidates`, and raises the cost of those that resemble it. */
+function markAsked(candidates: RankedCandidate[], asked: RankedCandidate): RankedCandidate[] {
+  const costs = {
+    ...REPETITION_COSTS,
+    ...(asked.context?.type === 'achievement' && { context: ACHIEVEMENT_REPETITION_COST }),
+  };
+  const features = (Object.keys(costs) as Feature[]).filter(feature => asked.features[feature]);
+  for (const candidate of candidates) {
+    for (const feature of features) {
+      candidate.cost +=
+        candidate.features[feature] === asked.features[feature] ? costs[feature] : 0;
+    }
+  }
+  return candidates.filter(({ text }) => text !== asked.text);
+}
+
+function namesExperience({ context }: Candidate): boolean {
+  return context !== undefined && EXPERIENCE_TYPES.includes(context.type);
+}
+
+function selectNext(candidates: RankedCandidate[], batch: Candidate[]): RankedCandidate {
+  const missingCount = MIN_EXPERIENCE_QUESTION_COUNT - batch.filter(namesExperience).length;
+  const needsExperience =
+    missingCount >= QUESTION_BATCH_SIZE - batch.length && candidates.some(namesExperience);
+  const getCost = ({ cost, context }: RankedCandidate): number =>
+    cost + (context?.type === PREFERRED_CONTEXT_TYPES[batch.length] ? 0 : CONTEXT_MISMATCH_COST);
+  return (needsExperience ? candidates.filter(namesExperience) : candidates).reduce(
+    (best, candidate) => (getCost(candidate) < getCost(best) ? candidate : best),
+  );
+}
+
+/**
+ * Returns the next questions about `details` whose texts are not in `existingTexts`.
+ * The last batch can be short, and later ones are empty. Equal arguments give equal results.
+ */
 export function generateQuestionBatch(
   details: ResumeDetails,
   existingTexts: string[],
 ): QuestionDraft[] {
-  return OPENINGS.flatMap(opening =>
-    details.skills.map((skill): QuestionDraft => ({
-      text: `${opening} ${skill.name}.`,
-      category: 'Personal',
-      difficulty: 'medium',
-      prepSeconds: 30,
-      maxAnswerSeconds: 120,
-      careerTracks: [skill.careerTrack],
-      answerType: 'story',
-      keyPoints: ['The situation you were in', `How you used ${skill.name}`, 'How it turned out'],
-    })),
-  )
-    .filter(draft => !existingTexts.includes(draft.text))
-    .slice(0, QUESTION_BATCH_SIZE);
+  const existingTextSet = new Set(existingTexts);
+  const allCandidates = createCandidates(details).map(rankCandidate);
+  let candidates = allCandidates
+    .filter(({ text }) => existingTextSet.has(text))
+    .reduce(markAsked, allCandidates);
+
+  const batch: Candidate[] = [];
+  while (batch.length < QUESTION_BATCH_SIZE && candidates.length > 0) {
+    const next = selectNext(candidates, batch);
+    batch.push(next);
+    candidates = markAsked(candidates, next);
+  }
+  return batch.map(createDraft);
 }

@@ -1,0 +1,100 @@
+import { MAX_NAME_LENGTH } from '../resumeDetails';
+import {
+  isLetterSpaced,
+  isMinorWord,
+  normalizeCapitals,
+  splitWords,
+  trimPunctuation,
+} from '../text/words';
+import { removeDates } from '../text/dates';
+import { isProse } from '../text/sentences';
+import locations from './data/locations.json';
+import organizationWords from './data/organizationWords.json';
+import titleWords from './data/titleWords.json';
+
+const MAX_NAME_WORD_COUNT = 9;
+const SEGMENT_SEPARATOR = /[\t|•()—]| [-–/]{1,2} |: /;
+const PHRASE_SEPARATOR = /,(?! ?(?:Inc|Ltd|LLC|LLP|PLC|P\.?C|Co)\b)|;| at | @ /i;
+/** What may follow the head noun of a title: "Head of Sales", "Engineer II". */
+const TITLE_SUFFIX =
+  / (?:(?:of|for|to|in|de) .*|(?:(?:level|grade|band|tier) )?(?:\d+|i{1,3}|iv))$/;
+const ABBREVIATION = /\b(?:Inc|Ltd|Co|Corp|\p{Lu})\.$/u;
+const REGIONS = new Set(locations.regions.map(name => name.toLowerCase()));
+const CITIES = new Set(locations.cities.map(name => name.toLowerCase()));
+
+/** A title, name or location in the header of an entry. */
+export interface Phrase {
+  text: string;
+  lineIndex: number;
+  /** The neighbors in the same comma-separated segment, or empty strings. */
+  previousText: string;
+  nextText: string;
+}
+
+function cleanPhrase(text: string): string {
+  const trimmed = trimPunctuation(text.replace(/^[.\s]+(?=\s|$)/, ''));
+  const phrase = isRegion(trimmed) ? trimmed : normalizeCapitals(trimmed);
+  return ABBREVIATION.test(phrase) ? phrase : phrase.replace(/\.$/, '');
+}
+
+/** Splits header `lines` into phrases, without their dates. */
+export function splitPhrases(lines: string[]): Phrase[] {
+  return lines.flatMap((line, lineIndex) =>
+    removeDates(line)
+      .split(SEGMENT_SEPARATOR)
+      .flatMap(segment =>
+        segment
+          .split(PHRASE_SEPARATOR)
+          .map(cleanPhrase)
+          .filter(Boolean)
+          .map((text, index, texts) => ({
+            text,
+            lineIndex,
+            previousText: texts[index - 1] ?? '',
+            nextText: texts[index + 1] ?? '',
+          })),
+      ),
+  );
+}
+
+/** Whether `text` can be quoted in a question as the name of something. */
+export function isProperName(text: string): boolean {
+  const words = splitWords(text);
+  return (
+    text.length > 1 &&
+    text.length <= MAX_NAME_LENGTH &&
+    words.length <= MAX_NAME_WORD_COUNT &&
+    /^(?:the |\d+ )?\S*\p{Lu}/u.test(text) &&
+    !isMinorWord(words.at(-1) ?? '') &&
+    !isLetterSpaced(text) &&
+    !isProse(text)
+  );
+}
+
+export function isJobTitle(text: string): boolean {
+  const headNoun = text.toLowerCase().replace(TITLE_SUFFIX, '').split(/[ /-]/).at(-1) ?? '';
+  return titleWords.nouns.includes(headNoun) && isProperName(text);
+}
+
+export function isTitleModifier(word: string): boolean {
+  return titleWords.modifiers.includes(word.toLowerCase());
+}
+
+export function hasOrganizationWord(text: string): boolean {
+  return text
+    .toLowerCase()
+    .split(/[ .,]+/)
+    .some(word => organizationWords.includes(word));
+}
+
+export function isRegionCode(text: string): boolean {
+  return locations.regionCodes.includes(text.replace(/\.| \d{4,5}$/g, ''));
+}
+
+export function isRegion(text: string): boolean {
+  return isRegionCode(text) || REGIONS.has(text.toLowerCase());
+}
+
+export function isLocation(text: string): boolean {
+  return isRegion(text) || CITIES.has(text.toLowerCase()) || /^\w+shire$| area$/i.test(text);
+}

@@ -1,0 +1,68 @@
+import { createContactDetector } from './contactDetails';
+import type { Paragraph } from './documents/types';
+import { extractAchievements } from './entries/extractAchievements';
+import { extractEducation } from './entries/extractEducation';
+import { extractProjects } from './entries/extractProjects';
+import { extractRoles } from './entries/extractRoles';
+import { MAX_ENTRY_COUNT, type ResumeDetails } from './resumeDetails';
+import { splitSections } from './sections/splitSections';
+import { createSkillIndex, type SkillIndex } from './skills/createSkillIndex';
+
+const ACHIEVEMENT_SECTION_KINDS = ['achievements', 'experience', 'projects', 'summary', 'other'];
+
+/** Replaces the evidence of each entry with the names of the skills that it mentions. */
+function attachSkills<T extends { evidenceLines: string[] }>(
+  entries: T[],
+  skillIndex: SkillIndex,
+): (Omit<T, 'evidenceLines'> & { skillNames: string[] })[] {
+  return entries.slice(0, MAX_ENTRY_COUNT).map(({ evidenceLines, ...entry }) => ({
+    ...entry,
+    skillNames: skillIndex.findSkillNames(evidenceLines),
+  }));
+}
+
+/** Extracts the stored details from the `paragraphs` of a resume. */
+export function extractDetails(paragraphs: Paragraph[]): ResumeDetails {
+  const sections = splitSections(paragraphs);
+  const hasContactDetails = createContactDetector(sections);
+  const redactName = (name: string | null): string | null =>
+    name && !hasContactDetails(name) ? name : null;
+
+  const roles = extractRoles(sections)
+    .map(role => ({ ...role, title: redactName(role.title), employer: redactName(role.employer) }))
+    .filter(({ title, employer }) => title || employer);
+  const education = extractEducation(sections)
+    .map(entry => ({
+      ...entry,
+      qualification: redactName(entry.qualification),
+      institution: redactName(entry.institution),
+    }))
+    .filter(({ qualification, institution }) => qualification || institution);
+  const projects = extractProjects(sections).filter(({ name }) => !hasContactDetails(name));
+  const achievements = extractAchievements([
+    ...roles,
+    ...sections
+      .filter(({ kind }) => ACHIEVEMENT_SECTION_KINDS.includes(kind))
+      .map(section => ({
+        employer: null,
+        evidenceLines: section.paragraphs.map(({ text }) => text),
+      })),
+  ]).filter(({ clause }) => !hasContactDetails(clause));
+
+  const organizationNames = [
+    ...roles.map(role => role.employer),
+    ...education.map(entry => entry.institution),
+  ].filter(name => name !== null);
+  const skillIndex = createSkillIndex(
+    sections,
+    [...new Set(organizationNames)].slice(0, 2 * MAX_ENTRY_COUNT),
+    hasContactDetails,
+  );
+  return {
+    skills: skillIndex.skills,
+    roles: attachSkills(roles, skillIndex),
+    projects: attachSkills(projects, skillIndex),
+    education: attachSkills(education, skillIndex),
+    achievements: attachSkills(achievements, skillIndex),
+  };
+}

@@ -1,0 +1,91 @@
+import { type ContactDetector, matchesContactPattern } from '../contactDetails';
+import { hasOrganizationWord, isJobTitle, splitPhrases } from '../entries/phrases';
+import { MAX_SKILL_COUNT, type Skill } from '../resumeDetails';
+import type { Section } from '../sections/splitSections';
+import { isProse } from '../text/sentences';
+import { splitLabel } from '../text/words';
+import { extractListedSkills, IGNORED_LABEL } from './extractListedSkills';
+import { findMentions } from './findMentions';
+import { createKey } from './tokens';
+import { findTerm, PROSE_TERMS, type Term } from './vocabulary';
+
+/** An entry in a skills list counts for as much as this many mentions in sentences. */
+const LISTED_SKILL_WEIGHT = 3;
+
+export interface SkillIndex {
+  /** Ordered by prominence. */
+  skills: Skill[];
+  /** Returns the names of the `skills` that `lines` mention. */
+  findSkillNames(lines: string[]): string[];
+}
+
+/** Removes the parts of a line that name a person's address or an organization, not a skill. */
+function removeNames(line: string, organizationNames: string[]): string {
+  if (isProse(line)) {
+    return organizationNames
+      .filter(name => !findTerm(name))
+      .reduce((text, name) => text.replaceAll(name, '|'), line)
+      .replace(/\S+/g, word => (matchesContactPattern(word) ? '|' : word));
+  }
+  const isName = (text: string): boolean =>
+    organizationNames.includes(text) ||
+    matchesContactPattern(text) ||
+    (hasOrganizationWord(text) && !isJobTitle(text) && !findTerm(text));
+  const phrases = splitPhrases([line]).map(({ text }) => text);
+  return phrases.some(isName) ? phrases.filter(text => !isName(text)).join(' | ') : line;
+}
+
+/** Returns the lines outside the skills lists in which a mention counts as a skill. */
+function getProseLines(sections: Section[]): string[] {
+  return sections
+    .filter(({ kind }) => !['skills', 'certifications', 'ignored'].includes(kind))
+    .flatMap(({ kind, heading, paragraphs }) => [
+      kind === 'experience' ? heading : '',
+      ...paragraphs.map(({ text }) => text),
+    ])
+    .filter(line => !IGNORED_LABEL.test(splitLabel(line).label));
+}
+
+/** Returns one term for each skill, in its first spelling, with the most prominent first. */
+function rankTerms(listedTerms: Term[], mentionedTerms: Term[]): Term[] {
+  const ranking = new Map<string, { term: Term; weight: number }>();
+  for (const term of listedTerms) {
+    ranking.set(term.id, ranking.get(term.id) ?? { term, weight: LISTED_SKILL_WEIGHT });
+  }
+  for (const term of mentionedTerms) {
+    const entry = ranking.get(term.id) ?? { term, weight: 0 };
+    ranking.set(term.id, { ...entry, weight: entry.weight + 1 });
+  }
+  return [...ranking.values()]
+    .sort((first, second) => second.weight - first.weight)
+    .map(({ term }) => term);
+}
+
+/** Collects the skills that `sections` list or mention. */
+export function createSkillIndex(
+  sections: Section[],
+  organizationNames: string[],
+  hasContactDetails: ContactDetector,
+): SkillIndex {
+  const listedTerms = extractListedSkills(sections).filter(
+    ({ skill }) => !hasContactDetails(skill.name),
+  );
+  const searchTerms = new Map([
+    ...listedTerms.map(term => [createKey(term.skill.name), term] as const),
+    ...PROSE_TERMS,
+  ]);
+  const findTerms = (lines: string[]): Term[] =>
+    lines.flatMap(line => findMentions(removeNames(line, organizationNames), searchTerms));
+  const terms = rankTerms(listedTerms, findTerms(getProseLines(sections))).slice(
+    0,
+    MAX_SKILL_COUNT,
+  );
+
+  return {
+    skills: terms.map(term => term.skill),
+    findSkillNames(lines) {
+      const mentionedIds = new Set(findTerms(lines).map(term => term.id));
+      return terms.filter(term => mentionedIds.has(term.id)).map(term => term.skill.name);
+    },
+  };
+}

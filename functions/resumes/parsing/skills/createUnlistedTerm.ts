@@ -1,0 +1,146 @@
+import { isLocation } from '../entries/phrases';
+import { MAX_NAME_LENGTH, type SkillKind } from '../resumeDetails';
+import { isStandardHeading } from '../sections/headings';
+import {
+  isDictionaryWord,
+  isLetterSpaced,
+  isMinorWord,
+  normalizeCapitals,
+  splitWords,
+} from '../text/words';
+import listWords from './data/listWords.json';
+import { matchTerms } from './findMentions';
+import { createKey } from './tokens';
+import { hasProperName, PROSE_TERMS, type Term } from './vocabulary';
+
+const MAX_WORD_COUNT = 5;
+const SKILL_SHAPE = /^(?:\p{L}|\d\p{L})[\p{L}\d &/+#.,'-]+$/u;
+const CLAUSE_WORD =
+  /\b(?:i|my|am|is|are|have|has|can|who|that|well|others|able|willing|eager|per|years?|months?|licen[cs]e|available|request)\b/i;
+const ADJECTIVE_OR_PERSON =
+  /(?:ed|ive|ous|ful|able|ible|ly|istic|astic|etic|driven|learner|worker|thinker|attitude|mindset|ethic|personality|manner|humou?r)$/i;
+const ACTIVITY_SUFFIX =
+  /(?:ing|[st]ions?|ments?|[ae]nce|sis|ics|ogy|phy|ery|try|ity|ship|apy|opy|ures?)$/i;
+const PRODUCT_KINDS: SkillKind[] = ['programmingLanguage', 'technology', 'tool'];
+
+/** The last words of the vocabulary's common nouns: "care", "design", "control". */
+const HEAD_NOUN_KEYS = new Set([
+  ...listWords.headNouns.map(createKey),
+  ...[...PROSE_TERMS.values()]
+    .filter(term => !hasProperName(term))
+    .map(({ skill }) => createKey(skill.name).split(' ').at(-1)),
+]);
+
+function isPlausibleSkill(text: string): boolean {
+  const words = splitWords(text.toLowerCase().replace(/[&/-]/g, ' '));
+  const lastWord = words.at(-1) ?? '';
+  return (
+    SKILL_SHAPE.test(text) &&
+    text.length <= MAX_NAME_LENGTH &&
+    splitWords(text).length <= MAX_WORD_COUNT &&
+    !words.every(word => listWords.nonSkillWords.includes(word) || isMinorWord(word)) &&
+    ![words[0] ?? '', lastWord].some(word => isMinorWord(word) && !text.includes('-')) &&
+    !(
+      ADJECTIVE_OR_PERSON.test(lastWord) &&
+      words.every(isDictionaryWord) &&
+      !listWords.vendors.includes(words[0] ?? '')
+    ) &&
+    !CLAUSE_WORD.test(text) &&
+    !isLetterSpaced(text) &&
+    !isLocation(text) &&
+    !isStandardHeading(text)
+  );
+}
+
+/** Whether `text` names an activity or a subject, as opposed to a product. */
+function isCommonNoun(text: string): boolean {
+  const words = text.split(/[ /-]/);
+  const lastWord = words.at(-1) ?? '';
+  if (/^\p{Ll}+$/u.test(lastWord)) {
+    return words.length > 1 || isDictionaryWord(lastWord);
+  }
+  return (
+    !listWords.vendors.includes(words[0]?.toLowerCase() ?? '') &&
+    isDictionaryWord(lastWord) &&
+    (ACTIVITY_SUFFIX.test(lastWord) || HEAD_NOUN_KEYS.has(createKey(lastWord)))
+  );
+}
+
+/** Writes the ordinary words of `text` in lower case, and leaves names and acronyms. */
+function convertToMidSentenceCase(text: string): string {
+  const names = matchTerms(text).filter(({ term }) => hasProperName(term) && !term.isListOnly);
+  return text
+    .replace(/\p{Lu}[\p{L}\d]*/gu, (word, offset: number) => {
+      const isName =
+        listWords.vendors.includes(word.toLowerCase()) ||
+        listWords.properAdjectives.includes(word) ||
+        names.some(
+          ({ term, start, end }) =>
+            offset >= start && offset < end && term.skill.name.includes(word),
+        );
+      const isOrdinary =
+        /^\p{Lu}\p{Ll}+$/u.test(word) &&
+        !/\p{L}/u.test(text.charAt(offset - 1)) &&
+        isDictionaryWord(word);
+      return isOrdinary && !isName ? word.toLowerCase() : word;
+    })
+    .replaceAll(' & ', ' and ');
+}
+
+/** Creates a term for a skill that only this resume names. */
+export function createTerm(name: string, kind: SkillKind): Term {
+  const careerTrack = matchTerms(name)[0]?.term.skill.careerTrack ?? 'general';
+  const isOrdinaryWord = !name.includes(' ') && isDictionaryWord(name);
+  return {
+    id: createKey(name),
+    skill: { name, kind, careerTrack },
+    needsContext: isOrdinaryWord && /^\p{Lu}/u.test(name),
+    isListOnly: false,
+  };
+}
+
+/** Returns a term for a list `item` outside the vocabulary, or undefined if it is not a skill. */
+export function createUnlistedTerm(
+  item: string,
+  labelKind: SkillKind | undefined,
+): Term | undefined {
+  const text = item.includes(' ') || isDictionaryWord(item) ? normalizeCapitals(item) : item;
+  if (!isPlausibleSkill(text)) {
+    return undefined;
+  }
+  if (labelKind === 'certification') {
+    return createTerm(item, labelKind);
+  }
+  if (labelKind === 'softSkill' || isCommonNoun(text)) {
+    return createTerm(
+      convertToMidSentenceCase(text),
+      labelKind === 'softSkill' ? labelKind : inferNounKind(text),
+    );
+  }
+  const productKind = matchTerms(text)
+    .map(({ term }) => term.skill.kind)
+    .find(kind => PRODUCT_KINDS.includes(kind));
+  const vendorKind = listWords.vendors.includes(splitWords(text.toLowerCase())[0] ?? '')
+    ? 'tool'
+    : 'unclassified';
+  return createTerm(
+    item,
+    labelKind ?? (productKind === 'programmingLanguage' ? 'technology' : productKind) ?? vendorKind,
+  );
+}
+
+/** "Creative problem solving" is a soft skill because it ends in one. */
+function inferNounKind(text: string): SkillKind {
+  const head = matchTerms(text).find(({ end }) => end === text.length)?.term.skill.kind;
+  if (head === 'softSkill' || head === 'subject') {
+    return head;
+  }
+  if (
+    /\b(?:laws?|codes?|regulations?|legislation|trends|principles|theory|standards)$/i.test(text)
+  ) {
+    return 'subject';
+  }
+  return head === 'activity' || / \S+(?:ing|tion|ment|sis)$| (?:care|design|control)$/i.test(text)
+    ? 'activity'
+    : 'unclassified';
+}
