@@ -61,8 +61,10 @@ export function decodeFrames<Output>(
   readFrames: (frames: AsyncIterable<Frame>) => Promise<Output>,
 ): Promise<Output> {
   const size = fitFrameSize(video, MAX_FRAME_SIDE_PIXELS);
+  // fps keeps the last frame that rounds to each sample time. A keyframe may fall just after it.
+  const rounding = sampling.isKeyframeOnly ? 'near' : 'up';
   const filters = [
-    `fps=1/${sampling.intervalSec}:start_time=0:eof_action=pass`,
+    `fps=1/${sampling.intervalSec}:start_time=0:round=${rounding}:eof_action=pass`,
     `scale=${size.width}:${size.height}:flags=bilinear`,
   ];
   return streamMediaTool(

@@ -1,33 +1,30 @@
 import { chooseFrameSampling, decodeFrames, type Frame } from '../../media/decodeFrames';
 import type { MediaContext } from '../../media/mediaTools';
 import type { Recording } from '../../media/probeRecording';
-import { classifyGaze } from './classifyGaze';
-import type { FaceMeasurement, FaceTracker } from './faceTracker';
-import type { Region } from './region';
+import { classifyGaze, type GazeState } from './classifyGaze';
+import type { FaceTracker } from './faceTracker';
+import type { FacePositions } from './selectSpeaker';
 import { summarizeGaze } from './summarizeGaze';
 import type { GazeAnalysis } from './types';
 
-/** Until a face is found, one frame in this many is searched in every orientation. */
-const ORIENTATION_SEARCH_PERIOD = 10;
+/** One frame in this many is searched whole, to notice people who enter or leave. */
+const DETECTION_PERIOD = 10;
 
-export async function trackSpeaker(
+async function classifyFrames(
   frames: AsyncIterable<Frame>,
   faceTracker: FaceTracker,
-): Promise<(FaceMeasurement | null)[]> {
-  const faces: (FaceMeasurement | null)[] = [];
-  let previousRegion: Region | null = null;
+): Promise<GazeState[]> {
+  const states: GazeState[] = [];
+  let previousPositions: FacePositions | null = null;
   for await (const frame of frames) {
-    const searchesAllOrientations =
-      !previousRegion && faces.length % ORIENTATION_SEARCH_PERIOD === 0;
-    const face: FaceMeasurement | null = await faceTracker.measureFace({
-      frame,
-      previousRegion,
-      searchesAllOrientations,
-    });
-    previousRegion = face?.region ?? previousRegion;
-    faces.push(face);
+    const isDetectionDue = states.length % DETECTION_PERIOD === 0;
+    const face = await faceTracker.measureFace({ frame, previousPositions, isDetectionDue });
+    states.push(face ? classifyGaze(face.pose) : 'noFace');
+    if (face) {
+      previousPositions = face.positions;
+    }
   }
-  return faces;
+  return states;
 }
 
 export async function analyzeGaze(
@@ -36,8 +33,8 @@ export async function analyzeGaze(
   context: MediaContext,
   sampling = chooseFrameSampling(recording),
 ): Promise<GazeAnalysis> {
-  const faces = await decodeFrames(recording, sampling, context, frames =>
-    trackSpeaker(frames, faceTracker),
+  const states = await decodeFrames(recording, sampling, context, frames =>
+    classifyFrames(frames, faceTracker),
   );
-  return summarizeGaze(classifyGaze(faces), sampling.intervalSec, recording.durationSec);
+  return summarizeGaze(states, sampling.intervalSec, recording.durationSec);
 }

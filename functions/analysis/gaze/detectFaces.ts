@@ -6,12 +6,13 @@ import {
   cropRegion,
   getAngleRad,
   getDistance,
+  getFrameCenter,
   mapToFrame,
   type Point,
   type Region,
 } from './region';
 
-export interface FaceDetection {
+interface FaceDetection {
   /** The crop that the mesh model expects. */
   region: Region;
   logit: number;
@@ -27,7 +28,9 @@ const FINE_GRID: AnchorGrid = { cellSize: 16, anchorsPerCell: 2 };
 const COARSE_GRID: AnchorGrid = { cellSize: 32, anchorsPerCell: 6 };
 /** The layout of one anchor's regression values. */
 const BOX = { stride: 16, center: 0, width: 2, firstEye: 4, secondEye: 6 };
-const REGION_TO_BOX_RATIO = 1.5;
+const REGION_TO_BOX_RATIO = 1.7;
+/** Upright faces score above this. An inverted face scores below it, with its eyes swapped. */
+const MIN_UPRIGHT_LOGIT = 1.9;
 
 function decodeGrid(
   grid: AnchorGrid,
@@ -73,17 +76,17 @@ function suppressDuplicates(detections: FaceDetection[]): FaceDetection[] {
   return faces;
 }
 
-/** Finds the faces that are roughly upright in a view of `frame` rotated by `angleRad`, with BlazeFace. */
-export function detectFaces(model: GraphModel, frame: Frame, angleRad: number): FaceDetection[] {
+/** Returns the faces in a view of `frame` that is rotated by `angleRad`, most certain first. */
+function detectInView(model: GraphModel, frame: Frame, angleRad: number): FaceDetection[] {
   const searchRegion = {
-    center: { x: frame.width / 2, y: frame.height / 2 },
+    center: getFrameCenter(frame),
     size: Math.max(frame.width, frame.height),
     angleRad,
   };
   const crop = cropRegion(frame, searchRegion, INPUT_SIZE).map(value => 2 * value - 1);
   const [fineLogits, coarseLogits, fineBoxes, coarseBoxes] = runImageModel(
     model,
-    crop,
+    [crop],
     INPUT_SIZE,
     ['Identity', 'Identity_1', 'Identity_2', 'Identity_3'],
   );
@@ -91,4 +94,14 @@ export function detectFaces(model: GraphModel, frame: Frame, angleRad: number): 
     ...decodeGrid(FINE_GRID, fineLogits, fineBoxes, searchRegion),
     ...decodeGrid(COARSE_GRID, coarseLogits, coarseBoxes, searchRegion),
   ]);
+}
+
+/** Finds the faces in `frame`, at any angle, with BlazeFace. */
+export function detectFaces(model: GraphModel, frame: Frame): Region[] {
+  const getBestLogit = (detections: FaceDetection[]): number => detections[0]?.logit ?? 0;
+  const upright = detectInView(model, frame, 0);
+  const inverted =
+    getBestLogit(upright) < MIN_UPRIGHT_LOGIT ? detectInView(model, frame, Math.PI) : [];
+  const detections = getBestLogit(inverted) > getBestLogit(upright) ? inverted : upright;
+  return detections.map(detection => detection.region);
 }

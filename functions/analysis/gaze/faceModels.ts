@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import type { GraphModel } from '@tensorflow/tfjs-converter';
-import { dispose, tensor4d } from '@tensorflow/tfjs-core';
+import { dispose, stack, tensor3d, tidy } from '@tensorflow/tfjs-core';
 
 import { CHANNEL_COUNT } from '../../media/decodeFrames';
 import { loadGraphModel } from '../graphModel';
@@ -20,14 +20,16 @@ export function loadFaceModel(name: 'blazeface' | 'facemesh' | 'iris'): Promise<
   return loadGraphModel(path.join(distDirectory, '../models', `${name}.json`));
 }
 
-/** Runs `model` on a square RGB `crop` and returns the values of `outputNames`, in order. */
+/** Runs `model` on a batch of square RGB `crops` and returns the values of `outputNames`, in order. */
 export function runImageModel<const Names extends string[]>(
   model: GraphModel,
-  crop: Float32Array,
+  crops: Float32Array[],
   cropSize: number,
   outputNames: Names,
 ): { [Index in keyof Names]: Float32Array } {
-  const input = tensor4d(crop, [1, cropSize, cropSize, CHANNEL_COUNT]);
+  const input = tidy(() =>
+    stack(crops.map(crop => tensor3d(crop, [cropSize, cropSize, CHANNEL_COUNT]))),
+  );
   const outputs = [model.execute(input, outputNames)].flat();
   const values = outputs.map(output => output.dataSync<'float32'>());
   dispose([input, ...outputs]);

@@ -1,19 +1,27 @@
 import type { Frame } from '../../media/decodeFrames';
-import { detectFaces, type FaceDetection } from './detectFaces';
+import { detectFaces } from './detectFaces';
 import { loadFaceModel } from './faceModels';
 import { type FaceMesh, fitFaceMesh } from './fitFaceMesh';
 import { type EyeMeasurement, measureEyes } from './measureEyes';
-import { getDistance, type Region } from './region';
+import { convertToDegrees, getFrameCenter, getOffsetAlongAxes, type Region } from './region';
+import { type FacePositions, getDisplacement, selectSpeaker } from './selectSpeaker';
 
-export type FaceMeasurement = EyeMeasurement &
-  Pick<FaceMesh, 'region' | 'headYawDeg' | 'headPitchDeg'>;
+export interface FacePose extends EyeMeasurement, Pick<FaceMesh, 'headYawDeg' | 'headPitchDeg'> {
+  /** The sideways angle from the optical axis to the face, with the sign of `headYawDeg`. */
+  bearingDeg: number;
+}
+
+export interface FaceMeasurement {
+  pose: FacePose;
+  positions: FacePositions;
+}
 
 export interface FaceRequest {
   frame: Frame;
-  /** Where the speaker's face was last seen, or null if it has not been seen yet. */
-  previousRegion: Region | null;
-  /** Whether to search for a sideways or inverted face too, at four times the cost. */
-  searchesAllOrientations: boolean;
+  /** From the last frame that showed the speaker, or null if none has. */
+  previousPositions: FacePositions | null;
+  /** Whether to search the whole frame even if the speaker has not moved. */
+  isDetectionDue: boolean;
 }
 
 export interface FaceTracker {
@@ -21,30 +29,15 @@ export interface FaceTracker {
   measureFace(request: FaceRequest): Promise<FaceMeasurement | null>;
 }
 
-const QUARTER_TURN_RAD = Math.PI / 2;
-const ORIENTATIONS_RAD = [0, 1, 2, 3].map(turnCount => turnCount * QUARTER_TURN_RAD);
-/** A mesh is fitted again if its crop was misplaced by more than this share of its size. */
-const MAX_CROP_ERROR = 0.08;
+/** The mesh model invents a frontal face in a misplaced crop, so tracking has strict limits. */
+const MAX_TRACKED_DISPLACEMENT = 0.06;
+const MIN_TRACKED_PROBABILITY = 0.95;
+/** As a share of the frame's longer side. It gives a field of view of about 60 degrees. */
+const FOCAL_LENGTH = 0.85;
 
-function getCropError(crop: Region, face: Region): number {
-  return (getDistance(crop.center, face.center) + Math.abs(crop.size - face.size) / 2) / face.size;
-}
-
-function getMaxLogit(detections: FaceDetection[]): number {
-  return Math.max(0, ...detections.map(detection => detection.logit));
-}
-
-/** The speaker is the face nearest to `previousRegion`, or else the largest and most central. */
-function selectSpeaker(
-  regions: Region[],
-  { frame, previousRegion }: FaceRequest,
-): Region | undefined {
-  const frameCenter = { x: frame.width / 2, y: frame.height / 2 };
-  const getCost = (region: Region): number =>
-    previousRegion
-      ? getCropError(region, previousRegion)
-      : getDistance(region.center, frameCenter) / 4 - region.size;
-  return regions.toSorted((a, b) => getCost(a) - getCost(b))[0];
+function getBearingDeg(frame: Frame, face: Region): number {
+  const offset = getOffsetAlongAxes(getFrameCenter(frame), face.center, face.angleRad);
+  return convertToDegrees(Math.atan2(offset.x, FOCAL_LENGTH * Math.max(frame.width, frame.height)));
 }
 
 /** Loads the face models. The tracker holds no state, so recordings can share it. */
@@ -55,40 +48,46 @@ export async function createFaceTracker(): Promise<FaceTracker> {
     loadFaceModel('iris'),
   ]);
 
-  function fitCenteredMesh(frame: Frame, crop: Region): FaceMesh | null {
-    const mesh = fitFaceMesh(meshModel, frame, crop);
-    return mesh && getCropError(crop, mesh.region) > MAX_CROP_ERROR
-      ? fitFaceMesh(meshModel, frame, mesh.region)
-      : mesh;
+  function measureMesh(frame: Frame, mesh: FaceMesh, bystanders: Region[]): FaceMeasurement {
+    return {
+      pose: {
+        headYawDeg: mesh.headYawDeg,
+        headPitchDeg: mesh.headPitchDeg,
+        bearingDeg: getBearingDeg(frame, mesh.region),
+        ...measureEyes(irisModel, frame, mesh),
+      },
+      positions: { speaker: mesh.region, bystanders },
+    };
   }
 
-  function searchForSpeaker(request: FaceRequest): FaceMesh | null {
-    const { frame, previousRegion, searchesAllOrientations } = request;
-    const turnCount = Math.round((previousRegion?.angleRad ?? 0) / QUARTER_TURN_RAD);
-    const orientationsRad = searchesAllOrientations
-      ? ORIENTATIONS_RAD
-      : [turnCount * QUARTER_TURN_RAD];
-    const [detections = []] = orientationsRad
-      .map(angleRad => detectFaces(detectorModel, frame, angleRad))
-      .toSorted((a, b) => getMaxLogit(b) - getMaxLogit(a));
-    const region = selectSpeaker(
-      detections.map(detection => detection.region),
-      request,
-    );
-    return region ? fitCenteredMesh(frame, region) : null;
+  function trackSpeaker(
+    frame: Frame,
+    { speaker, bystanders }: FacePositions,
+  ): FaceMeasurement | null {
+    const mesh = fitFaceMesh(meshModel, frame, speaker);
+    const isTracked =
+      mesh !== null &&
+      mesh.faceProbability >= MIN_TRACKED_PROBABILITY &&
+      getDisplacement(speaker, mesh.region) <= MAX_TRACKED_DISPLACEMENT;
+    return isTracked ? measureMesh(frame, mesh, bystanders) : null;
+  }
+
+  function detectSpeaker(frame: Frame, previous: FacePositions | null): FaceMeasurement | null {
+    const faces = detectFaces(detectorModel, frame);
+    const speaker = selectSpeaker(faces, previous, getFrameCenter(frame));
+    // The detector's box is coarse, so the first mesh only centers the crop for the second.
+    const coarseMesh = speaker && fitFaceMesh(meshModel, frame, speaker);
+    const mesh = coarseMesh && fitFaceMesh(meshModel, frame, coarseMesh.region);
+    const bystanders = faces.filter(face => face !== speaker);
+    return mesh ? measureMesh(frame, mesh, bystanders) : null;
   }
 
   return {
-    async measureFace(request) {
-      const { frame, previousRegion } = request;
-      // Detection costs more than the other models together, so it runs only when tracking fails.
-      const mesh =
-        (previousRegion && fitCenteredMesh(frame, previousRegion)) ?? searchForSpeaker(request);
-      if (!mesh) {
-        return null;
-      }
-      const { region, headYawDeg, headPitchDeg } = mesh;
-      return { region, headYawDeg, headPitchDeg, ...measureEyes(irisModel, frame, mesh) };
+    async measureFace({ frame, previousPositions, isDetectionDue }) {
+      // Detection costs more than the other two models together, so tracking comes first.
+      const tracked =
+        previousPositions && !isDetectionDue ? trackSpeaker(frame, previousPositions) : null;
+      return tracked ?? detectSpeaker(frame, previousPositions);
     },
   };
 }

@@ -3,6 +3,7 @@ import type { GraphModel } from '@tensorflow/tfjs-converter';
 import type { Frame } from '../../media/decodeFrames';
 import { getLandmark, type Landmark, runImageModel } from './faceModels';
 import {
+  convertToDegrees,
   cropRegion,
   getAngleRad,
   getDistance,
@@ -16,7 +17,10 @@ import {
 export interface FaceMesh {
   /** The crop that is centered on this mesh. */
   region: Region;
+  faceProbability: number;
+  /** Relative to the line from the face to the lens. Positive toward the right. */
   headYawDeg: number;
+  /** Positive downward. */
   headPitchDeg: number;
   leftEyeCorners: [Point, Point];
   rightEyeCorners: [Point, Point];
@@ -39,14 +43,14 @@ const LANDMARK_INDEXES = {
 type LandmarkName = keyof typeof LANDMARK_INDEXES;
 
 function getDepthAngleDeg(from: Landmark, to: Landmark): number {
-  return (Math.atan2(to.z - from.z, getDistance(from, to)) * 180) / Math.PI;
+  return convertToDegrees(Math.atan2(to.z - from.z, getDistance(from, to)));
 }
 
 /** Fits MediaPipe Face Mesh to `region`. Returns null if it holds no face. */
 export function fitFaceMesh(model: GraphModel, frame: Frame, region: Region): FaceMesh | null {
   const [coordinates, [faceProbability = 0]] = runImageModel(
     model,
-    cropRegion(frame, region, INPUT_SIZE),
+    [cropRegion(frame, region, INPUT_SIZE)],
     INPUT_SIZE,
     ['Identity_2', 'Identity_1'],
   );
@@ -68,6 +72,7 @@ export function fitFaceMesh(model: GraphModel, frame: Frame, region: Region): Fa
         Math.max(getDistance(...verticalAxis), getDistance(...horizontalAxis)),
       angleRad: getAngleRad(getFramePoint('leftEyeOuter'), getFramePoint('rightEyeOuter')),
     },
+    faceProbability,
     headYawDeg: getDepthAngleDeg(getCropPoint('leftCheek'), getCropPoint('rightCheek')),
     headPitchDeg: getDepthAngleDeg(getCropPoint('forehead'), getCropPoint('chin')),
     leftEyeCorners: [getFramePoint('leftEyeOuter'), getFramePoint('leftEyeInner')],

@@ -28,6 +28,21 @@ export function getAngleRad(from: Point, to: Point): number {
   return Math.atan2(to.y - from.y, to.x - from.x);
 }
 
+/** The offset of `point` from `origin`, along axes that are rotated clockwise by `angleRad`. */
+export function getOffsetAlongAxes(origin: Point, point: Point, angleRad: number): Point {
+  const distance = getDistance(origin, point);
+  const relativeAngleRad = getAngleRad(origin, point) - angleRad;
+  return { x: distance * Math.cos(relativeAngleRad), y: distance * Math.sin(relativeAngleRad) };
+}
+
+export function getFrameCenter(frame: Frame): Point {
+  return { x: frame.width / 2, y: frame.height / 2 };
+}
+
+export function convertToDegrees(angleRad: number): number {
+  return (angleRad * 180) / Math.PI;
+}
+
 /** Maps `point` from a crop of `region` with `cropSize` pixels a side to the frame. */
 export function mapToFrame(point: Point, region: Region, cropSize: number): Point {
   const x = (point.x / cropSize - 0.5) * region.size * (region.isMirrored ? -1 : 1);
