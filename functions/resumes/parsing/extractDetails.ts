@@ -30,14 +30,16 @@ export function extractDetails(paragraphs: Paragraph[]): ResumeDetails {
 
   const roles = extractRoles(sections)
     .map(role => ({ ...role, title: redactName(role.title), employer: redactName(role.employer) }))
-    .filter(({ title, employer }) => title || employer);
+    .filter(({ title, employer }) => title || employer)
+    .slice(0, MAX_ENTRY_COUNT);
   const education = extractEducation(sections)
     .map(entry => ({
       ...entry,
       qualification: redactName(entry.qualification),
       institution: redactName(entry.institution),
     }))
-    .filter(({ qualification, institution }) => qualification || institution);
+    .filter(({ qualification, institution }) => qualification || institution)
+    .slice(0, MAX_ENTRY_COUNT);
   const projects = extractProjects(sections).filter(({ name }) => !hasContactDetails(name));
   const achievements = extractAchievements([
     ...roles,
@@ -49,15 +51,7 @@ export function extractDetails(paragraphs: Paragraph[]): ResumeDetails {
       })),
   ]).filter(({ clause }) => !hasContactDetails(clause));
 
-  const organizationNames = [
-    ...roles.map(role => role.employer),
-    ...education.map(entry => entry.institution),
-  ].filter(name => name !== null);
-  const skillIndex = createSkillIndex(
-    sections,
-    [...new Set(organizationNames)].slice(0, 2 * MAX_ENTRY_COUNT),
-    hasContactDetails,
-  );
+  const skillIndex = createSkillIndex(sections, { roles, education }, hasContactDetails);
   return {
     skills: skillIndex.skills,
     roles: attachSkills(roles, skillIndex),

@@ -10,6 +10,7 @@ import {
 
 import type { Achievement, ResumeDetails, Role, Skill } from '../parsing/resumeDetails';
 import { formatJobTitle, formatOrganization } from '../parsing/text/grammar';
+import { isMinorWord, splitWords } from '../parsing/text/words';
 import { type ContextType, getTemplates, type QuestionTemplate } from './questionTemplates';
 
 export type QuestionDraft = Omit<Question, 'id' | 'ownerId' | 'sourceResumeId'>;
@@ -23,11 +24,13 @@ const MAX_ANSWER_SECONDS: Record<AnswerType, number> = {
   motivation: 90,
 };
 
-/** A part of the resume, and the only skills that a question may pair with it. */
+const STEM_LENGTH = 5;
+const MAX_ROLE_PHRASE_LENGTH = 60;
+
+/** A part of the resume that a question names. */
 interface Context {
   type: ContextType;
   phrase: string;
-  skillNames: string[];
   /** The position among the contexts of its type. Earlier ones are more recent or more notable. */
   rank: number;
 }
@@ -40,10 +43,26 @@ export interface Candidate {
   context?: Context;
 }
 
-function formatRole({ title, employer }: Role): string {
-  return [title && `as ${formatJobTitle(title)}`, employer && `at ${formatOrganization(employer)}`]
-    .filter(Boolean)
-    .join(' ');
+function extractStems(text: string): string[] {
+  return splitWords(text.toLowerCase())
+    .filter(word => !isMinorWord(word))
+    .map(word => word.slice(0, STEM_LENGTH));
+}
+
+/** Omits the title where it is too long, or echoes the skill: "accounting as an Accountant". */
+function formatRole({ title, employer }: Role, skill: Skill): string {
+  const titlePhrase = title ? `as ${formatJobTitle(title)}` : '';
+  if (!employer) {
+    return titlePhrase;
+  }
+  const employerPhrase = `at ${formatOrganization(employer)}`;
+  const fullPhrase = `${titlePhrase} ${employerPhrase}`.trim();
+  const echoesSkill = extractStems(title ?? '').some(stem =>
+    extractStems(skill.name).includes(stem),
+  );
+  return echoesSkill || fullPhrase.length > MAX_ROLE_PHRASE_LENGTH || title === 'Member'
+    ? employerPhrase
+    : fullPhrase;
 }
 
 function formatAchievement({ clause, employer }: Achievement): string {
@@ -54,15 +73,27 @@ function formatProject(name: string): string {
   return `your ${name.replace(/^(?:the|an?) /i, '')}${/\bproject\b/i.test(name) ? '' : ' project'}`;
 }
 
-function createContexts<T extends { skillNames: string[] }>(
-  type: ContextType,
-  entries: T[],
-  formatEntry: (entry: T) => string | null,
-): Context[] {
-  return entries.flatMap((entry, rank) => {
-    const phrase = formatEntry(entry);
-    return phrase ? [{ type, phrase, skillNames: entry.skillNames, rank }] : [];
-  });
+/** Returns the parts of `details` that mention `skill`. A question pairs it with no others. */
+function findContexts(details: ResumeDetails, skill: Skill): Context[] {
+  const createContexts = <T extends { skillNames: string[] }>(
+    type: ContextType,
+    entries: T[],
+    formatEntry: (entry: T) => string | null,
+  ): Context[] =>
+    entries.flatMap((entry, rank) => {
+      const phrase = entry.skillNames.includes(skill.name) && formatEntry(entry);
+      return phrase ? [{ type, phrase, rank }] : [];
+    });
+  return [
+    ...createContexts('role', details.roles, role => formatRole(role, skill)),
+    ...createContexts('achievement', details.achievements, formatAchievement),
+    ...createContexts('project', details.projects, ({ name }) => formatProject(name)),
+    ...createContexts(
+      'institution',
+      details.education,
+      ({ institution }) => institution && formatOrganization(institution),
+    ),
+  ];
 }
 
 function renderText(templateText: string, skill: Skill, context?: Context): string {
@@ -73,27 +104,16 @@ function renderText(templateText: string, skill: Skill, context?: Context): stri
 
 /** Returns every question that can be asked about `details`. */
 export function createCandidates(details: ResumeDetails): Candidate[] {
-  const contexts = [
-    ...createContexts('role', details.roles, formatRole),
-    ...createContexts('achievement', details.achievements, formatAchievement),
-    ...createContexts('project', details.projects, ({ name }) => formatProject(name)),
-    ...createContexts(
-      'institution',
-      details.education,
-      ({ institution }) => institution && formatOrganization(institution),
-    ),
-  ];
   return details.skills
     .flatMap((skill, skillRank) =>
-      [undefined, ...contexts.filter(({ skillNames }) => skillNames.includes(skill.name))].flatMap(
-        context =>
-          getTemplates(skill.kind, context?.type).map(template => ({
-            text: renderText(template.text, skill, context),
-            template,
-            skill,
-            skillRank,
-            context,
-          })),
+      [undefined, ...findContexts(details, skill)].flatMap(context =>
+        getTemplates(skill.kind, context?.type).map(template => ({
+          text: renderText(template.text, skill, context),
+          template,
+          skill,
+          skillRank,
+          context,
+        })),
       ),
     )
     .filter(({ text }) => questionSchema.shape.text.safeParse(text).success);

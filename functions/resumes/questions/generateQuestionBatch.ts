@@ -1,6 +1,7 @@
 import { QUESTION_BATCH_SIZE } from '@/domain/limits';
 
 import type { ResumeDetails, SkillKind } from '../parsing/resumeDetails';
+import { findTerm } from '../parsing/skills/vocabulary';
 import {
   type Candidate,
   createCandidates,
@@ -48,19 +49,17 @@ const SKILL_KIND_COSTS: Partial<Record<SkillKind, number>> = {
   certification: 6,
   spokenLanguage: 8,
 };
-/** Skills that nearly every candidate has, or that offer little to discuss. */
-const COMMONPLACE_SKILL =
-  /^(?:(?:Microsoft|MS) )?(?:English|Windows|Mac ?OS|Word|Outlook|Teams|Zoom|Slack|Google Docs|VS Code|Visual Studio(?: Code)?|PyCharm|IntelliJ|Eclipse|typing|filing)$/i;
 const COMMONPLACE_SKILL_COST = 40;
 
 type Feature = keyof typeof REPETITION_COSTS;
 
 function getFeatures({ skill, template, context }: Candidate): Record<Feature, string | undefined> {
+  const contextKey = context && `${context.type} ${context.rank}`;
   return {
     skill: skill.name,
     template: template.text,
-    context: context?.phrase,
-    pairing: context && `${skill.name} ${context.phrase}`,
+    context: contextKey,
+    pairing: contextKey && `${skill.name} ${contextKey}`,
     skillKind: skill.kind,
     difficulty: template.difficulty,
     answerType: template.answerType,
@@ -75,7 +74,7 @@ interface RankedCandidate extends Candidate {
 
 function rankCandidate(candidate: Candidate): RankedCandidate {
   const { skill, skillRank, context } = candidate;
-  const skillCost = COMMONPLACE_SKILL.test(skill.name)
+  const skillCost = findTerm(skill.name)?.isCommonplace
     ? COMMONPLACE_SKILL_COST
     : (SKILL_KIND_COSTS[skill.kind] ?? 0);
   return {

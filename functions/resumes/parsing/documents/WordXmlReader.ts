@@ -1,8 +1,14 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
 import { ResumeParseError } from '../ResumeParseError';
-import { isStandardHeading } from '../sections/headings';
-import { createParagraph, markRegionStart, MAX_CHARACTER_COUNT, normalizeText } from './paragraphs';
+import { getSectionKind, isStandardHeading } from '../sections/headings';
+import {
+  createParagraph,
+  isPhraseBoundary,
+  markRegionStart,
+  MAX_CHARACTER_COUNT,
+  normalizeText,
+} from './paragraphs';
 import type { Paragraph } from './types';
 
 /** A text box's copy for old readers, tab stop definitions, and superseded tracked changes. */
@@ -15,7 +21,7 @@ const SKIPPED_ELEMENTS = new Set([
   'w:rPrChange',
 ]);
 const FORMAT_ELEMENTS = new Set(['w:rStyle', 'w:b', 'w:sz', 'w:caps', 'w:color']);
-const CONTAINER_ELEMENTS = new Set(['w:tc', 'w:txbxContent']);
+const CONTAINER_ELEMENTS = new Set(['w:tr', 'w:tc', 'w:txbxContent']);
 const CHARACTER_ELEMENTS = new Map([
   ['w:tab', '\t'],
   ['w:ptab', '\t'],
@@ -34,14 +40,37 @@ interface OpenParagraph {
   isListItem: boolean;
 }
 
+function hasOwnSection(paragraphs: Paragraph[]): boolean {
+  return paragraphs
+    .slice(0, -1)
+    .some(
+      ({ text }) =>
+        isStandardHeading(text) && !text.endsWith(':') && getSectionKind(text) !== 'achievements',
+    );
+}
+
+/** Joins a table row of one-line `cells` with tabs. Longer cells are read one after another. */
+function joinCells(cells: Paragraph[][]): Paragraph[] {
+  const paragraphs = cells.flat();
+  const [first, ...others] = paragraphs;
+  const isOneLine =
+    paragraphs.length === cells.length &&
+    !others.some(({ isBullet, text }) => isBullet || isStandardHeading(text));
+  return first && isOneLine
+    ? [{ ...first, text: paragraphs.map(({ text }) => text).join('\t') }]
+    : paragraphs;
+}
+
 /** Extracts paragraphs from WordprocessingML. It streams, because one part can hold 50 MB. */
 export class WordXmlReader {
-  /** The part's paragraphs, then those of each open table cell or text box. */
-  private containers: Paragraph[][] = [];
+  /** The part, then each open row, cell or text box. Each holds its children's paragraphs. */
+  private containers: Paragraph[][][] = [];
   /** Text boxes with sections of their own, which must not interrupt the section of their anchor. */
   private sidebars: Paragraph[][] = [];
   private openParagraphs: OpenParagraph[] = [];
   private run = { format: '', isHidden: false };
+  private previousFormat = '';
+
   private isInText = false;
   private skippedDepth = 0;
   private characterCount = 0;
@@ -57,7 +86,7 @@ export class WordXmlReader {
       throw new ResumeParseError('corrupt', { cause });
     });
     parser.write(xml).close();
-    return [...this.containers, ...this.sidebars].flat();
+    return [...this.containers.flat(), ...this.sidebars].flat();
   }
 
   private openElement({ name, attributes }: SaxesTagPlain): void {
@@ -99,7 +128,7 @@ export class WordXmlReader {
     } else if (name === 'w:p') {
       this.closeParagraph();
     } else if (CONTAINER_ELEMENTS.has(name)) {
-      this.closeContainer(name === 'w:txbxContent');
+      this.closeContainer(name);
     }
   }
 
@@ -113,6 +142,15 @@ export class WordXmlReader {
     if (text === '\n') {
       lines?.push({ text: '', runFormat: '' });
     } else if (line && !this.run.isHidden) {
+      const isAfterSpace = line.text.endsWith(' ') || text.startsWith(' ');
+      if (
+        isAfterSpace &&
+        this.run.format !== this.previousFormat &&
+        isPhraseBoundary(line.text.trim(), text.trim())
+      ) {
+        line.text += '\t';
+      }
+      this.previousFormat = text.trim() ? this.run.format : this.previousFormat;
       line.runFormat = line.text ? line.runFormat : this.run.format;
       line.text += line.text ? text : text.trimStart();
     }
@@ -130,19 +168,23 @@ export class WordXmlReader {
     this.appendParagraphs(paragraphs?.filter(({ text }) => text) ?? []);
   }
 
-  private closeContainer(isTextBox: boolean): void {
-    const paragraphs = this.containers.pop() ?? [];
-    const hasOwnSection = paragraphs
-      .slice(0, -1)
-      .some(({ text }) => isStandardHeading(text) && !text.endsWith(':'));
-    if (hasOwnSection && isTextBox) {
-      this.sidebars.push(markRegionStart(paragraphs));
+  private closeContainer(name: string): void {
+    const children = this.containers.pop() ?? [];
+    const paragraphs = children.flat();
+    if (name === 'w:tr') {
+      this.appendParagraphs(joinCells(children));
+    } else if (!hasOwnSection(paragraphs)) {
+      this.appendParagraphs(paragraphs);
+    } else if (name === 'w:tc') {
+      this.appendParagraphs(markRegionStart(paragraphs));
     } else {
-      this.appendParagraphs(hasOwnSection ? markRegionStart(paragraphs) : paragraphs);
+      this.sidebars.push(markRegionStart(paragraphs));
     }
   }
 
   private appendParagraphs(paragraphs: Paragraph[]): void {
-    paragraphs.forEach(paragraph => this.containers.at(-1)?.push(paragraph));
+    if (paragraphs.length > 0) {
+      this.containers.at(-1)?.push(paragraphs);
+    }
   }
 }

@@ -1,20 +1,26 @@
+import { hasHeadingShape } from '../sections/headings';
 import { isProse } from '../text/sentences';
-import { mergeFragments } from './mergeFragments';
+import { getFontKey, mergeFragments } from './mergeFragments';
 import { type Block, mergeWrappedLines } from './mergeWrappedLines';
 import { createParagraph, markRegionStart, startsWithBullet } from './paragraphs';
 import { splitColumns } from './splitColumns';
 import type { Paragraph, TextBox } from './types';
 
-/** Makes one paragraph of the blocks that start on one row, except for bullets and prose. */
+/** Makes one paragraph of the blocks that start on one row, except for bullets and unlabeled prose. */
 function joinRows(blocks: Block[]): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   blocks.forEach(({ text, first }, index) => {
     const paragraph = paragraphs.at(-1);
     const isSameRow = blocks[index - 1]?.first.baseline === first.baseline;
-    if (paragraph && isSameRow && !startsWithBullet(text) && !isProse(text)) {
+    if (
+      paragraph &&
+      isSameRow &&
+      !startsWithBullet(text) &&
+      (!isProse(text) || hasHeadingShape(paragraph.text))
+    ) {
       paragraph.text += `\t${text}`;
     } else {
-      paragraphs.push(createParagraph(text, `${first.fontName} ${first.fontSize.toFixed(1)}`));
+      paragraphs.push(createParagraph(text, getFontKey(first)));
     }
   });
   return paragraphs;

@@ -1,5 +1,7 @@
+import { isStandardHeading } from '../sections/headings';
 import { isDateOnly } from '../text/dates';
-import { removeBullet } from './paragraphs';
+import { isUpperCase } from '../text/words';
+import { isPhraseBoundary, removeBullet } from './paragraphs';
 import type { TextBox } from './types';
 
 // Distances are multiples of the font size.
@@ -15,6 +17,10 @@ export interface Cell extends TextBox {
   /** The left edge of the text after a separately drawn bullet. */
   textLeft: number;
   lastFontName: string;
+}
+
+export function getFontKey({ fontName, fontSize }: Cell): string {
+  return `${fontName} ${fontSize.toFixed(1)}`;
 }
 
 function groupRows(fragments: TextBox[]): TextBox[][] {
@@ -39,6 +45,17 @@ function isOverprint(fragment: TextBox, previous: TextBox | undefined): boolean 
   );
 }
 
+function startsCell(cell: Cell, fragment: TextBox, gap: number): boolean {
+  const changesFormat =
+    fragment.fontName !== cell.lastFontName ||
+    (isUpperCase(cell.text) && !isUpperCase(fragment.text) && isStandardHeading(cell.text));
+  return (
+    gap > MIN_CELL_GAP ||
+    (gap > MIN_CELL_GAP_AFTER_DATE && isDateOnly(cell.text)) ||
+    (gap > MIN_SPACE_GAP && changesFormat && isPhraseBoundary(cell.text, fragment.text))
+  );
+}
+
 function mergeRow(row: TextBox[]): Cell[] {
   const cells: Cell[] = [];
   for (const fragment of row.filter((box, index) => !isOverprint(box, row[index - 1]))) {
@@ -47,11 +64,7 @@ function mergeRow(row: TextBox[]): Cell[] {
     const gap = cell ? (fragment.left - cell.right) / fragment.fontSize : Infinity;
     if (cell && gap < MAX_BULLET_GAP && gap > MIN_SPACE_GAP && !removeBullet(cell.text)) {
       Object.assign(cell, next, { text: `• ${fragment.text}`, left: cell.left });
-    } else if (
-      !cell ||
-      gap > MIN_CELL_GAP ||
-      (gap > MIN_CELL_GAP_AFTER_DATE && isDateOnly(cell.text))
-    ) {
+    } else if (!cell || startsCell(cell, fragment, gap)) {
       cells.push(next);
     } else {
       cell.text += (gap > MIN_SPACE_GAP ? ' ' : '') + fragment.text;

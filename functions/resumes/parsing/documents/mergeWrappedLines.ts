@@ -1,13 +1,15 @@
+import { hasOrganizationWord, isJobTitle } from '../entries/phrases';
 import { isStandardHeading } from '../sections/headings';
 import { findTerm } from '../skills/vocabulary';
 import { containsDate, isDateOnly } from '../text/dates';
 import { isProse, startsWithVerb } from '../text/sentences';
 import { isDictionaryWord, isUpperCase, splitLabel, splitWords } from '../text/words';
-import type { Cell } from './mergeFragments';
+import { type Cell, getFontKey } from './mergeFragments';
 import { removeBullet, startsWithBullet } from './paragraphs';
 
 // Distances are multiples of the font size.
 const MAX_LINE_SPACING = 1.9;
+const MAX_PLAIN_LINE_SPACING = 1.5;
 const LINE_SPACING_TOLERANCE = 0.12;
 const ALIGNMENT_TOLERANCE = 0.3;
 const MAX_HANGING_INDENT = 2;
@@ -53,8 +55,8 @@ function isBelow(upper: Cell, lower: Cell, maxLineSpacing: number): boolean {
   return lineSpacing > 0 && lineSpacing < maxLineSpacing && isAligned(upper, lower);
 }
 
-function getColumnKey({ fontName, fontSize, left }: Cell): string {
-  return `${fontName} ${Math.round(fontSize)} ${Math.round(left)}`;
+function getColumnKey(cell: Cell): string {
+  return `${getFontKey(cell)} ${Math.round(cell.left)}`;
 }
 
 /** Returns a function that estimates the x coordinate at which a cell's line must wrap. */
@@ -89,10 +91,17 @@ function isSetTighter(upper: Cell, lower: Cell, nearbyCells: Cell[]): boolean {
     ...(above ? [getLineSpacing(above, upper)] : []),
     ...(below ? [getLineSpacing(lower, below)] : []),
   ];
-  return (
-    spacings.length > 0 &&
-    Math.min(...spacings) > getLineSpacing(upper, lower) + LINE_SPACING_TOLERANCE
-  );
+  if (spacings.length === 0) {
+    // With nothing to compare, two lines are one item unless either is complete on its own.
+    const isUpperComplete =
+      isJobTitle(upper.text) || hasOrganizationWord(upper.text) || findTerm(upper.text);
+    const isLowerComplete =
+      lower.text.includes(' ') && (isJobTitle(lower.text) || hasOrganizationWord(lower.text));
+    return (
+      getLineSpacing(upper, lower) < MAX_PLAIN_LINE_SPACING && !isUpperComplete && !isLowerComplete
+    );
+  }
+  return Math.min(...spacings) > getLineSpacing(upper, lower) + LINE_SPACING_TOLERANCE;
 }
 
 /** Decides from the wording alone whether `line` continues `text`. Returns undefined if it cannot. */
@@ -161,6 +170,14 @@ function joinLines(text: string, nextLine: string): string {
   }
   // react-pdf also writes a hyphen where it wraps between two words.
   return /^\p{Lu}\p{Ll}/u.test(nextLine) ? `${unhyphenated} ${nextLine}` : text + nextLine;
+}
+
+/** Whether the cell at `index` completes an unfinished line above it. */
+export function endsWrappedText(cells: Cell[], index: number): boolean {
+  const cell = cells[index];
+  return cells
+    .slice(Math.max(0, index - NEIGHBOR_COUNT), index)
+    .some(upper => cell && isBelow(upper, cell, MAX_LINE_SPACING) && OPEN_ENDING.test(upper.text));
 }
 
 /** Joins each line in `cells`, which are one text flow, to the line that it wraps from. */

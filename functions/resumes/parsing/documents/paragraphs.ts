@@ -1,3 +1,5 @@
+import { isJobTitle, isProperName, isTitleModifier } from '../entries/phrases';
+import { isStandardHeading } from '../sections/headings';
 import type { Paragraph } from './types';
 
 /** More text than this cannot fit on `MAX_RESUME_PAGE_COUNT` legible pages. */
@@ -24,6 +26,16 @@ export function startsWithBullet(text: string): boolean {
 
 export function removeBullet(text: string): string {
   return text.replace(LEADING_BULLET, '');
+}
+
+/** Whether a change of formatting between `before` and `after` stands in for punctuation. */
+export function isPhraseBoundary(before: string, after: string): boolean {
+  const isEmployerThenTitle =
+    isProperName(before) && !isTitleModifier(before) && after.includes(' ') && isJobTitle(after);
+  return (
+    /^\p{Lu}/u.test(after) &&
+    (isStandardHeading(before) || isJobTitle(before.replace(/, [^,]+$/, '')) || isEmployerThenTitle)
+  );
 }
 
 export function createParagraph(text: string, styleKey: string, isListItem = false): Paragraph {

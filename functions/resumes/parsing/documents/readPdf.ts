@@ -3,66 +3,45 @@ import { getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { MAX_RESUME_PAGE_COUNT } from '@/domain/limits';
 
 import { ResumeParseError } from '../ResumeParseError';
-import { isLetterSpaced } from '../text/words';
+import { isLetterSpaced, removeLetterSpacing } from '../text/words';
 import { MAX_CHARACTER_COUNT, normalizeText } from './paragraphs';
 import type { TextBox } from './types';
 
 type PdfDocument = Awaited<ReturnType<typeof getDocumentProxy>>;
 type PdfPage = Awaited<ReturnType<PdfDocument['getPage']>>;
-type Glyph = { unicode: string } | number;
 
 /** Steeper text is a watermark or a decoration. */
 const MAX_BASELINE_SLOPE = 0.1;
 /** The share of the page height, at the top and at the bottom, that holds running headers. */
 const MARGIN_SHARE = 0.08;
+/** In multiples of the font size. It keeps the wide gap between spaced words from splitting them. */
+const TRAILING_LETTER_SPACING = 0.3;
 const PAGE_NUMBER = /^\W*\d{1,2}(?: ?(?:\/|of) ?\d{1,2})?\W*$|\bpage \d/i;
-
-/** Returns the glyphs of `page` in drawing order, without the spaces that PDF.js infers from gaps. */
-async function readGlyphText(page: PdfPage): Promise<string> {
-  const { OPS } = await getResolvedPDFJS();
-  const { fnArray, argsArray } = await page.getOperatorList();
-  const glyphs = fnArray.flatMap((operator, index): Glyph[] =>
-    operator === OPS.showText ? argsArray[index][0] : [],
-  );
-  return normalizeText(
-    glyphs.map(glyph => (typeof glyph === 'number' ? '' : glyph.unicode)).join(''),
-  );
-}
-
-/** Turns "H E A D C H E F" into "HEAD CHEF" by finding its letters in `glyphText`. */
-function removeLetterSpacing(text: string, glyphText: string): string {
-  const characters = [...text.replaceAll(' ', '')];
-  const pattern = characters.map(character => character.replace(/[$()*+.?[\\\]^{|}]/, '\\$&'));
-  return new RegExp(pattern.join(' ?')).exec(glyphText)?.[0] ?? text;
-}
 
 async function readPage(page: PdfPage, pageTop: number): Promise<TextBox[]> {
   const { Util } = await getResolvedPDFJS();
   const viewport = page.getViewport({ scale: 1 });
   const boxes: TextBox[] = [];
-  let glyphText: string | undefined;
 
   for (const item of (await page.getTextContent()).items) {
     if (!('str' in item)) {
       continue;
     }
     const [scaleX, skewY, , scaleY, left, y] = Util.transform(viewport.transform, item.transform);
-    let text = normalizeText(item.str).trim();
+    const text = normalizeText(item.str).trim();
     const isHorizontal = Math.abs(skewY) < scaleX * MAX_BASELINE_SLOPE;
     const isInMargin = Math.min(y, viewport.height - y) < viewport.height * MARGIN_SHARE;
     if (!text || !isHorizontal || (isInMargin && PAGE_NUMBER.test(text))) {
       continue;
     }
-    if (isLetterSpaced(text)) {
-      glyphText ??= await readGlyphText(page);
-      text = removeLetterSpacing(text, glyphText);
-    }
+    const fontSize = Math.abs(scaleY);
+    const isSpaced = isLetterSpaced(text);
     boxes.push({
-      text,
+      text: isSpaced ? removeLetterSpacing(text) : text,
       left,
-      right: left + item.width,
+      right: left + item.width + (isSpaced ? TRAILING_LETTER_SPACING * fontSize : 0),
       baseline: pageTop + y,
-      fontSize: Math.abs(scaleY),
+      fontSize,
       fontName: item.fontName,
     });
   }

@@ -1,5 +1,8 @@
-import { isStandardHeading } from '../sections/headings';
-import type { Cell } from './mergeFragments';
+import { isJobTitle } from '../entries/phrases';
+import { getSectionKind, hasHeadingShape, isStandardHeading } from '../sections/headings';
+import { isUpperCase } from '../text/words';
+import { type Cell, getFontKey } from './mergeFragments';
+import { endsWrappedText } from './mergeWrappedLines';
 
 /** Bounds the search time. A resume has far fewer section headings. */
 const MAX_HEADING_COUNT = 40;
@@ -76,8 +79,37 @@ function concatenateFlows(before: Cell[][], after: Cell[][]): Cell[][] {
   ];
 }
 
+function getStyleKey(cell: Cell): string {
+  return `${getFontKey(cell)} ${isUpperCase(cell.text)}`;
+}
+
+function findBodyStyleKey(cells: Cell[]): string | undefined {
+  const characterCounts = new Map<string, number>();
+  for (const cell of cells) {
+    const styleKey = getStyleKey(cell);
+    characterCounts.set(styleKey, (characterCounts.get(styleKey) ?? 0) + cell.text.length);
+  }
+  return [...characterCounts].sort(([, first], [, second]) => second - first)[0]?.[0];
+}
+
+/** Returns the standard headings, and the less usual ones that are formatted like them. */
+function findHeadings(cells: Cell[]): Cell[] {
+  const standardHeadings = cells.filter(
+    (cell, index) => isStandardHeading(cell.text) && !endsWrappedText(cells, index),
+  );
+  const styleKeys = new Set(standardHeadings.map(getStyleKey));
+  styleKeys.delete(findBodyStyleKey(cells) ?? '');
+  const styledHeadings = cells.filter(
+    cell =>
+      styleKeys.has(getStyleKey(cell)) &&
+      hasHeadingShape(cell.text) &&
+      !isJobTitle(cell.text) &&
+      getSectionKind(cell.text) !== 'other',
+  );
+  return [...new Set([...standardHeadings, ...styledHeadings])].slice(0, MAX_HEADING_COUNT);
+}
+
 /** Divides `cells`, which are ordered by row, into text flows that are read one after another. */
 export function splitColumns(cells: Cell[]): Cell[][] {
-  const headings = cells.filter(cell => isStandardHeading(cell.text));
-  return splitRegion(cells, new Set(headings.slice(0, MAX_HEADING_COUNT)));
+  return splitRegion(cells, new Set(findHeadings(cells)));
 }

@@ -9,6 +9,7 @@ const RESULT = /\d ?(?:%|percent|x\b)|[$£€₹]\d|\bfrom \d.* to \d|\bby \d/i;
 /** A number of things, unlike the numbers in "Year 4 pupils" and "ISO 9001 audits". */
 const COUNT = /(?:^\S+|(?<!\S)\p{Ll}\S*) \d[\d,.]*[kKM]?\+?[ -]\p{L}{3}/u;
 const FIRST_PERSON = /\b(?:I|[Mm]y|me|[Ww]e|[Oo]ur|us)\b/;
+const SELF_DESCRIPTION = /\bwith (?:\w+ ){0,2}\d+\+? years|\btrack record\b/;
 const LEADING_FILLER = /^(?:I |[A-Z][a-z]+ly (?=\w+ed\b))/;
 const CLAUSE_BOUNDARY = /;|,? (?:which|while|resulting|through|by \w+ing)\b|, \w+ing\b/g;
 
@@ -40,7 +41,13 @@ function createClause(sentence: string): string | undefined {
   const isComplete =
     words.length >= MIN_WORD_COUNT && !isMinorWord(words.at(-1) ?? '') && !/[()|]/.test(clause);
   const isMeasurable = RESULT.test(removeDates(clause)) || COUNT.test(removeDates(clause));
-  return form && isComplete && isMeasurable && !FIRST_PERSON.test(clause) ? clause : undefined;
+  return form &&
+    isComplete &&
+    isMeasurable &&
+    !FIRST_PERSON.test(clause) &&
+    !SELF_DESCRIPTION.test(clause)
+    ? clause
+    : undefined;
 }
 
 interface AchievementSource {

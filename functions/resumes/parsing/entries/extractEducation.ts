@@ -49,7 +49,7 @@ function findQualification(phrases: string[], nextLine: string): string | null {
 function extractSectionEducation({ paragraphs }: Section): WithEvidence<Education>[] {
   const entries: WithEvidence<Education>[] = [];
   for (const [index, { text }] of paragraphs.entries()) {
-    const phrases = splitPhrases([text.replace(/ \(hons\)/i, '')]).map(phrase => phrase.text);
+    const phrases = splitPhrases(text.replace(/ \(hons\)/i, '')).map(phrase => phrase.text);
     const qualification = findQualification(phrases, paragraphs[index + 1]?.text ?? '');
     const institution = phrases.find(isInstitution) ?? null;
     const entry = entries.at(-1);

@@ -17,10 +17,13 @@ function isProjectName(text: string): boolean {
 function extractSectionProjects({ paragraphs }: Section): WithEvidence<Project>[] {
   const isOneLineList = paragraphs.every(({ text }) => NAMED_BULLET.test(text));
   const entries = isOneLineList
-    ? paragraphs.map(({ text }) => ({ headerLines: [text], descriptionLines: [] }))
+    ? paragraphs.map(paragraph => ({ headers: [paragraph], descriptionLines: [] }))
     : splitEntries(paragraphs, () => false);
-  return entries.flatMap(({ headerLines, descriptionLines }) => {
-    const name = splitPhrases(headerLines).find(({ text }) => !GENERIC_NAME.test(text))?.text;
+  return entries.flatMap(({ headers, descriptionLines }) => {
+    const headerLines = headers.map(({ text }) => text);
+    const name = headerLines
+      .flatMap(splitPhrases)
+      .find(({ text }) => !GENERIC_NAME.test(text))?.text;
     return name && isProjectName(name)
       ? [{ name, evidenceLines: [...headerLines, ...descriptionLines] }]
       : [];

@@ -15,6 +15,8 @@ import titleWords from './data/titleWords.json';
 const MAX_NAME_WORD_COUNT = 9;
 const SEGMENT_SEPARATOR = /[\t|•()—]| [-–/]{1,2} |: /;
 const PHRASE_SEPARATOR = /,(?! ?(?:Inc|Ltd|LLC|LLP|PLC|P\.?C|Co)\b)|;| at | @ /i;
+/** A name with a comma in it: "Hearth, Home & Hope". */
+const PARTNERSHIP_NAME = /^ ?\p{Lu}\p{Ll}+, \p{Lu}\p{Ll}+ & \p{Lu}/u;
 /** What may follow the head noun of a title: "Head of Sales", "Engineer II". */
 const TITLE_SUFFIX =
   / (?:(?:of|for|to|in|de) .*|(?:(?:level|grade|band|tier) )?(?:\d+|i{1,3}|iv))$/;
@@ -25,7 +27,7 @@ const CITIES = new Set(locations.cities.map(name => name.toLowerCase()));
 /** A title, name or location in the header of an entry. */
 export interface Phrase {
   text: string;
-  lineIndex: number;
+
   /** The neighbors in the same comma-separated segment, or empty strings. */
   previousText: string;
   nextText: string;
@@ -37,24 +39,24 @@ function cleanPhrase(text: string): string {
   return ABBREVIATION.test(phrase) ? phrase : phrase.replace(/\.$/, '');
 }
 
-/** Splits header `lines` into phrases, without their dates. */
-export function splitPhrases(lines: string[]): Phrase[] {
-  return lines.flatMap((line, lineIndex) =>
-    removeDates(line)
-      .split(SEGMENT_SEPARATOR)
-      .flatMap(segment =>
-        segment
-          .split(PHRASE_SEPARATOR)
-          .map(cleanPhrase)
-          .filter(Boolean)
-          .map((text, index, texts) => ({
-            text,
-            lineIndex,
-            previousText: texts[index - 1] ?? '',
-            nextText: texts[index + 1] ?? '',
-          })),
-      ),
-  );
+function splitSegment(segment: string): string[] {
+  const texts = segment.split(PHRASE_SEPARATOR).map(cleanPhrase).filter(Boolean);
+  const [first = '', second = '', ...others] = texts;
+  const isOneName = PARTNERSHIP_NAME.test(segment) && !isJobTitle(first) && !isJobTitle(second);
+  return isOneName ? [`${first}, ${second}`, ...others] : texts;
+}
+
+/** Splits a header `line` into phrases, without its dates. */
+export function splitPhrases(line: string): Phrase[] {
+  return removeDates(line)
+    .split(SEGMENT_SEPARATOR)
+    .flatMap(segment =>
+      splitSegment(segment).map((text, index, texts) => ({
+        text,
+        previousText: texts[index - 1] ?? '',
+        nextText: texts[index + 1] ?? '',
+      })),
+    );
 }
 
 /** Whether `text` can be quoted in a question as the name of something. */
@@ -64,7 +66,7 @@ export function isProperName(text: string): boolean {
     text.length > 1 &&
     text.length <= MAX_NAME_LENGTH &&
     words.length <= MAX_NAME_WORD_COUNT &&
-    /^(?:the |\d+ )?\S*\p{Lu}/u.test(text) &&
+    /^(?:the |\d\w* )?\S*\p{Lu}/u.test(text) &&
     !isMinorWord(words.at(-1) ?? '') &&
     !isLetterSpaced(text) &&
     !isProse(text)

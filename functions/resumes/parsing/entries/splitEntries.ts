@@ -13,7 +13,7 @@ const DESCRIPTION_SEPARATOR = /(?: [-–—|] |: |\t|(?<=[\d)])\. )/g;
 
 /** One job, project or qualification. */
 export interface Entry {
-  headerLines: string[];
+  headers: Paragraph[];
   descriptionLines: string[];
 }
 
@@ -21,7 +21,7 @@ export interface Entry {
 type KeyPhraseTest = (text: string) => boolean;
 
 function hasKeyPhrase(line: string, isKeyPhrase: KeyPhraseTest): boolean {
-  return splitPhrases([line]).some(({ text }) => isKeyPhrase(text));
+  return splitPhrases(line).some(({ text }) => isKeyPhrase(text));
 }
 
 /** Returns the leading part of `paragraph` that names an entry, which may be all or none of it. */
@@ -44,47 +44,47 @@ function extractHeader({ text, isBullet }: Paragraph, isKeyPhrase: KeyPhraseTest
     (label !== '' && !HEADER_LABEL.test(label)) ||
     (separator && startsWithVerb(text)) ||
     SENTENCE_ENDING.test(header);
-  const hasName = splitPhrases([header]).some(phrase => isProperName(phrase.text));
+  const hasName = splitPhrases(header).some(phrase => isProperName(phrase.text));
   return !isDetail && (hasName || containsDate(header)) ? header : '';
 }
 
 /** Splits consecutive header lines where their pattern of dates or key phrases repeats. */
 function splitRepeatedHeaders(
-  { headerLines, descriptionLines }: Entry,
+  { headers, descriptionLines }: Entry,
   isKeyPhrase: KeyPhraseTest,
 ): Entry[] {
   const findIndexes = (test: (line: string) => boolean): number[] =>
-    headerLines.flatMap((line, index) => (test(line) ? [index] : []));
+    headers.flatMap(({ text }, index) => (test(text) ? [index] : []));
   const keyIndexes = findIndexes(line => hasKeyPhrase(line, isKeyPhrase));
   const dateIndexes = findIndexes(containsDate);
   const anchors = keyIndexes.length > 0 ? keyIndexes : dateIndexes;
   if (anchors.length < 2 || dateIndexes.length === 1) {
-    return [{ headerLines, descriptionLines }];
+    return [{ headers, descriptionLines }];
   }
   // Every entry has as many lines after its anchor as the last one has.
-  const trailingLineCount = headerLines.length - (anchors.at(-1) ?? 0);
+  const trailingLineCount = headers.length - (anchors.at(-1) ?? 0);
   const endIndexes = anchors.map((anchor, index) =>
     Math.min(anchor + trailingLineCount, anchors[index + 1] ?? Infinity),
   );
   return endIndexes.map((endIndex, index) => ({
-    headerLines: headerLines.slice(endIndexes[index - 1] ?? 0, endIndex),
+    headers: headers.slice(endIndexes[index - 1] ?? 0, endIndex),
     descriptionLines: index === endIndexes.length - 1 ? descriptionLines : [],
   }));
 }
 
 /** Divides the `paragraphs` of a section into entries. */
 export function splitEntries(paragraphs: Paragraph[], isKeyPhrase: KeyPhraseTest): Entry[] {
-  let entry: Entry = { headerLines: [], descriptionLines: [] };
+  let entry: Entry = { headers: [], descriptionLines: [] };
   const entries = [entry];
   for (const paragraph of paragraphs) {
     const header = extractHeader(paragraph, isKeyPhrase);
     const description = paragraph.text.slice(header.length).replace(/^[\s:|.–—-]+(?<=\s)/, '');
     if (header && entry.descriptionLines.length > 0) {
-      entry = { headerLines: [], descriptionLines: [] };
+      entry = { headers: [], descriptionLines: [] };
       entries.push(entry);
     }
     if (header) {
-      entry.headerLines.push(header);
+      entry.headers.push({ ...paragraph, text: header });
     }
     if (description) {
       entry.descriptionLines.push(description);

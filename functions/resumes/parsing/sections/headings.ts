@@ -2,7 +2,7 @@ import { splitWords } from '../text/words';
 import headingWords from './headingWords.json';
 
 /** `other` is the text before the first heading, or under a heading that is not recognized. */
-export type SectionKind = keyof typeof headingWords.keywords | 'other';
+export type SectionKind = keyof typeof headingWords.keywords;
 
 type KeywordTable = Partial<Record<SectionKind, string[]>>;
 

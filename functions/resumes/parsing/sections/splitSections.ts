@@ -65,7 +65,15 @@ function isSubheading({ heading, isLabel, paragraph }: Candidate, current: Secti
   ) {
     return true;
   }
-  return (isLabel || paragraph.isBullet) && current.heading !== '' && current.kind !== 'ignored';
+  const isListItem =
+    current.kind === 'skills' &&
+    !isUpperCase(heading) &&
+    paragraph.styleKey === current.paragraphs.at(-1)?.styleKey;
+  return (
+    (isLabel || isListItem || paragraph.isBullet) &&
+    current.heading !== '' &&
+    current.kind !== 'ignored'
+  );
 }
 
 /** Whether text in the headings' own style starts a section although its wording is unusual. */

@@ -1,16 +1,17 @@
 import { type ContactDetector, matchesContactPattern } from '../contactDetails';
 import { hasOrganizationWord, isJobTitle, splitPhrases } from '../entries/phrases';
-import { MAX_SKILL_COUNT, type Skill } from '../resumeDetails';
+import type { WithEvidence } from '../entries/types';
+import { type Education, MAX_SKILL_COUNT, type Role, type Skill } from '../resumeDetails';
 import type { Section } from '../sections/splitSections';
 import { isProse } from '../text/sentences';
 import { splitLabel } from '../text/words';
 import { extractListedSkills, IGNORED_LABEL } from './extractListedSkills';
 import { findMentions } from './findMentions';
 import { createKey } from './tokens';
-import { findTerm, PROSE_TERMS, type Term } from './vocabulary';
+import { findTerm, PROSE_TERMS, type Term, TITLE_TERMS } from './vocabulary';
 
 /** An entry in a skills list counts for as much as this many mentions in sentences. */
-const LISTED_SKILL_WEIGHT = 3;
+const LISTED_SKILL_WEIGHT = 2;
 
 export interface SkillIndex {
   /** Ordered by prominence. */
@@ -31,7 +32,7 @@ function removeNames(line: string, organizationNames: string[]): string {
     organizationNames.includes(text) ||
     matchesContactPattern(text) ||
     (hasOrganizationWord(text) && !isJobTitle(text) && !findTerm(text));
-  const phrases = splitPhrases([line]).map(({ text }) => text);
+  const phrases = splitPhrases(line).map(({ text }) => text);
   return phrases.some(isName) ? phrases.filter(text => !isName(text)).join(' | ') : line;
 }
 
@@ -50,23 +51,32 @@ function getProseLines(sections: Section[]): string[] {
 function rankTerms(listedTerms: Term[], mentionedTerms: Term[]): Term[] {
   const ranking = new Map<string, { term: Term; weight: number }>();
   for (const term of listedTerms) {
-    ranking.set(term.id, ranking.get(term.id) ?? { term, weight: LISTED_SKILL_WEIGHT });
+    const weight = term.skill.kind === 'spokenLanguage' ? 0 : LISTED_SKILL_WEIGHT;
+    ranking.set(term.id, ranking.get(term.id) ?? { term, weight });
   }
   for (const term of mentionedTerms) {
     const entry = ranking.get(term.id) ?? { term, weight: 0 };
     ranking.set(term.id, { ...entry, weight: entry.weight + 1 });
   }
   return [...ranking.values()]
-    .sort((first, second) => second.weight - first.weight)
+    .sort(
+      (first, second) =>
+        Number(first.term.isCommonplace) - Number(second.term.isCommonplace) ||
+        second.weight - first.weight,
+    )
     .map(({ term }) => term);
 }
 
 /** Collects the skills that `sections` list or mention. */
 export function createSkillIndex(
   sections: Section[],
-  organizationNames: string[],
+  { roles, education }: { roles: WithEvidence<Role>[]; education: WithEvidence<Education>[] },
   hasContactDetails: ContactDetector,
 ): SkillIndex {
+  const organizationNames = [
+    ...roles.map(role => role.employer),
+    ...education.map(entry => entry.institution),
+  ].filter(name => name !== null);
   const listedTerms = extractListedSkills(sections).filter(
     ({ skill }) => !hasContactDetails(skill.name),
   );
@@ -74,17 +84,24 @@ export function createSkillIndex(
     ...listedTerms.map(term => [createKey(term.skill.name), term] as const),
     ...PROSE_TERMS,
   ]);
-  const findTerms = (lines: string[]): Term[] =>
+  const findMentionedTerms = (lines: string[]): Term[] =>
     lines.flatMap(line => findMentions(removeNames(line, organizationNames), searchTerms));
-  const terms = rankTerms(listedTerms, findTerms(getProseLines(sections))).slice(
-    0,
-    MAX_SKILL_COUNT,
-  );
+  // A job that mentions no skill still shows the one that its title stands for.
+  const findTitleTerms = (lines: string[]): Term[] =>
+    findMentionedTerms(lines).length > 0
+      ? []
+      : lines.filter(isJobTitle).flatMap(title => findMentions(title, TITLE_TERMS));
+  const terms = rankTerms(listedTerms, [
+    ...findMentionedTerms(getProseLines(sections)),
+    ...roles.flatMap(role => findTitleTerms(role.evidenceLines)),
+  ]).slice(0, MAX_SKILL_COUNT);
 
   return {
     skills: terms.map(term => term.skill),
     findSkillNames(lines) {
-      const mentionedIds = new Set(findTerms(lines).map(term => term.id));
+      const mentionedIds = new Set(
+        [...findMentionedTerms(lines), ...findTitleTerms(lines)].map(term => term.id),
+      );
       return terms.filter(term => mentionedIds.has(term.id)).map(term => term.skill.name);
     },
   };

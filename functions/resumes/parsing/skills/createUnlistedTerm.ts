@@ -5,6 +5,7 @@ import {
   isDictionaryWord,
   isLetterSpaced,
   isMinorWord,
+  isOrdinaryWord,
   normalizeCapitals,
   splitWords,
 } from '../text/words';
@@ -14,9 +15,9 @@ import { createKey } from './tokens';
 import { hasProperName, PROSE_TERMS, type Term } from './vocabulary';
 
 const MAX_WORD_COUNT = 5;
-const SKILL_SHAPE = /^(?:\p{L}|\d\p{L})[\p{L}\d &/+#.,'-]+$/u;
+const SKILL_SHAPE = /^(?:\p{L}|\d+[ -]?\p{L})[\p{L}\d &/+#.,'-]+$/u;
 const CLAUSE_WORD =
-  /\b(?:i|my|am|is|are|have|has|can|who|that|well|others|able|willing|eager|per|years?|months?|licen[cs]e|available|request)\b/i;
+  /\b(?:i|my|am|is|are|have|has|can|who|that|well|others|able|willing|eager|good|per|wpm|years?|months?|licen[cs]e|available|request)\b/i;
 const ADJECTIVE_OR_PERSON =
   /(?:ed|ive|ous|ful|able|ible|ly|istic|astic|etic|driven|learner|worker|thinker|attitude|mindset|ethic|personality|manner|humou?r)$/i;
 const ACTIVITY_SUFFIX =
@@ -31,20 +32,24 @@ const HEAD_NOUN_KEYS = new Set([
     .map(({ skill }) => createKey(skill.name).split(' ').at(-1)),
 ]);
 
+function startsWithVendor(text: string): boolean {
+  return listWords.vendors.includes(splitWords(text.toLowerCase())[0] ?? '');
+}
+
 function isPlausibleSkill(text: string): boolean {
   const words = splitWords(text.toLowerCase().replace(/[&/-]/g, ' '));
   const lastWord = words.at(-1) ?? '';
+  const isTrait =
+    ADJECTIVE_OR_PERSON.test(lastWord) && words.every(isDictionaryWord) && !startsWithVendor(text);
+  const isFragment =
+    [words[0] ?? '', lastWord].some(isMinorWord) && !/-|^in (?:situ|vitro|vivo) /i.test(text);
   return (
     SKILL_SHAPE.test(text) &&
     text.length <= MAX_NAME_LENGTH &&
     splitWords(text).length <= MAX_WORD_COUNT &&
     !words.every(word => listWords.nonSkillWords.includes(word) || isMinorWord(word)) &&
-    ![words[0] ?? '', lastWord].some(word => isMinorWord(word) && !text.includes('-')) &&
-    !(
-      ADJECTIVE_OR_PERSON.test(lastWord) &&
-      words.every(isDictionaryWord) &&
-      !listWords.vendors.includes(words[0] ?? '')
-    ) &&
+    !isFragment &&
+    !isTrait &&
     !CLAUSE_WORD.test(text) &&
     !isLetterSpaced(text) &&
     !isLocation(text) &&
@@ -53,16 +58,20 @@ function isPlausibleSkill(text: string): boolean {
 }
 
 /** Whether `text` names an activity or a subject, as opposed to a product. */
-function isCommonNoun(text: string): boolean {
+function isCommonNoun(text: string, isListedAsProduct: boolean): boolean {
   const words = text.split(/[ /-]/);
   const lastWord = words.at(-1) ?? '';
   if (/^\p{Ll}+$/u.test(lastWord)) {
     return words.length > 1 || isDictionaryWord(lastWord);
   }
   return (
-    !listWords.vendors.includes(words[0]?.toLowerCase() ?? '') &&
-    isDictionaryWord(lastWord) &&
-    (ACTIVITY_SUFFIX.test(lastWord) || HEAD_NOUN_KEYS.has(createKey(lastWord)))
+    !startsWithVendor(text) &&
+    isOrdinaryWord(lastWord) &&
+    (ACTIVITY_SUFFIX.test(lastWord) ||
+      HEAD_NOUN_KEYS.has(createKey(lastWord)) ||
+      (!isListedAsProduct &&
+        (words.length > 1 || lastWord.endsWith('s')) &&
+        words.every(word => isDictionaryWord(word) || word === '&')))
   );
 }
 
@@ -72,7 +81,7 @@ function convertToMidSentenceCase(text: string): string {
   return text
     .replace(/\p{Lu}[\p{L}\d]*/gu, (word, offset: number) => {
       const isName =
-        listWords.vendors.includes(word.toLowerCase()) ||
+        startsWithVendor(word) ||
         listWords.properAdjectives.includes(word) ||
         names.some(
           ({ term, start, end }) =>
@@ -81,7 +90,7 @@ function convertToMidSentenceCase(text: string): string {
       const isOrdinary =
         /^\p{Lu}\p{Ll}+$/u.test(word) &&
         !/\p{L}/u.test(text.charAt(offset - 1)) &&
-        isDictionaryWord(word);
+        isOrdinaryWord(word);
       return isOrdinary && !isName ? word.toLowerCase() : word;
     })
     .replaceAll(' & ', ' and ');
@@ -90,12 +99,13 @@ function convertToMidSentenceCase(text: string): string {
 /** Creates a term for a skill that only this resume names. */
 export function createTerm(name: string, kind: SkillKind): Term {
   const careerTrack = matchTerms(name)[0]?.term.skill.careerTrack ?? 'general';
-  const isOrdinaryWord = !name.includes(' ') && isDictionaryWord(name);
+
   return {
     id: createKey(name),
     skill: { name, kind, careerTrack },
-    needsContext: isOrdinaryWord && /^\p{Lu}/u.test(name),
+    needsContext: /^\p{Lu}\p{Ll}+$/u.test(name) && isDictionaryWord(name),
     isListOnly: false,
+    isCommonplace: false,
   };
 }
 
@@ -111,7 +121,7 @@ export function createUnlistedTerm(
   if (labelKind === 'certification') {
     return createTerm(item, labelKind);
   }
-  if (labelKind === 'softSkill' || isCommonNoun(text)) {
+  if (labelKind === 'softSkill' || isCommonNoun(text, labelKind !== undefined)) {
     return createTerm(
       convertToMidSentenceCase(text),
       labelKind === 'softSkill' ? labelKind : inferNounKind(text),
@@ -120,9 +130,7 @@ export function createUnlistedTerm(
   const productKind = matchTerms(text)
     .map(({ term }) => term.skill.kind)
     .find(kind => PRODUCT_KINDS.includes(kind));
-  const vendorKind = listWords.vendors.includes(splitWords(text.toLowerCase())[0] ?? '')
-    ? 'tool'
-    : 'unclassified';
+  const vendorKind = startsWithVendor(text) ? 'tool' : 'unclassified';
   return createTerm(
     item,
     labelKind ?? (productKind === 'programmingLanguage' ? 'technology' : productKind) ?? vendorKind,

@@ -2,19 +2,24 @@ import { isProperName, splitPhrases } from '../entries/phrases';
 import type { Section } from '../sections/splitSections';
 import { splitLabel } from '../text/words';
 import { createTerm } from './createUnlistedTerm';
-import { findMentions } from './findMentions';
-import { parseSkillList } from './parseSkillList';
+import { matchTerms } from './findMentions';
+import { isSkillList, parseSkillList } from './parseSkillList';
 import { findTerm, type Term } from './vocabulary';
 
 const SKILL_LABEL =
   /\b(?:skills|technologies|tech|stack|tools|software|environment|languages?|competencies|certifications)\b/i;
 export const IGNORED_LABEL =
-  /\b(?:interests?|hobbies|activities|references?|address|e-?mail|phone|mobile|name|nationality|citizenship|birth|status|gender|location|availability|website|portfolio|linkedin|github)\b/i;
+  /^(?:(?:personal|other|marital|full|date of|place of|hobbies (?:and|&)) )?(?:interests?|hobbies|activities|references?|address|e-?mail|phone|name|nationality|citizenship|birth|status|gender|location|availability|website|portfolio|linkedin|github)$/i;
+/** A list of short items that ends a sentence: "Trained in EMDR, DBT and play therapy." */
+const INTRODUCED_LIST =
+  /\b(?:trained|proficient|skilled|expert|expertise|speciali[sz]ing) in ((?:(?:[\w+#/-]+ ){0,2}[\w+#/-]+, ){1,8}(?:[\w+#/-]+ ){0,3}and(?: [\w+#/-]+){1,3})(?:\.|$)/gi;
 const CREDENTIAL_WORD = /\b(?:certified|certificate|certification|chartered|diploma|level \d)\b/i;
 
 function parseCertification(line: string): Term[] {
-  const known = findMentions(line).filter(({ skill }) => skill.kind === 'certification');
-  const name = splitPhrases([line]).find(
+  const known = matchTerms(line)
+    .map(({ term }) => term)
+    .filter(({ skill }) => skill.kind === 'certification');
+  const name = splitPhrases(line).find(
     ({ text }) => CREDENTIAL_WORD.test(text) && text.includes(' '),
   )?.text;
   return known.length === 0 && name && isProperName(name)
@@ -35,21 +40,37 @@ function isGroupTitle({ paragraphs }: Section, index: number): boolean {
   );
 }
 
+/** Rewrites a table row such as "Databases<tab>MySQL, Redis" with a colon. */
+function convertTabToLabel(text: string): string {
+  return text.replace(/^([^\t,:•|]+)\t(?=[^\t]*[,•|][^\t]*$)/, '$1: ');
+}
+
 function extractSectionSkills(section: Section): Term[] {
   let groupTitle = section.heading;
-  return section.paragraphs.flatMap(({ text }, index) => {
-    const { label } = splitLabel(text.replace('\t', ': '));
+  return section.paragraphs.flatMap((paragraph, index) => {
+    const text = convertTabToLabel(paragraph.text);
+    const { label } = splitLabel(text);
     if (section.kind === 'skills' && isGroupTitle(section, index)) {
       groupTitle = text;
       return [];
     }
-    if (IGNORED_LABEL.test(label) && !findTerm(label)) {
+    if (IGNORED_LABEL.test(label || groupTitle)) {
       return [];
     }
-    if (section.kind === 'skills' || SKILL_LABEL.test(splitLabel(text).label)) {
+    const isCustomSection = section.kind === 'other' && section.heading !== '';
+    if (
+      section.kind === 'skills' ||
+      SKILL_LABEL.test(splitLabel(paragraph.text).label) ||
+      (isCustomSection && isSkillList(text))
+    ) {
       return parseSkillList(text, groupTitle);
     }
-    return section.kind === 'certifications' ? parseCertification(text) : [];
+    if (section.kind === 'certifications') {
+      return parseCertification(text);
+    }
+    return [...text.matchAll(INTRODUCED_LIST)].flatMap(([, list = '']) =>
+      parseSkillList(list.replace(' and ', ', ')),
+    );
   });
 }
 

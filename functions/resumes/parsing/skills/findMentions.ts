@@ -1,9 +1,10 @@
-import { isUpperCase } from '../text/words';
+import { isOrdinaryWord, isUpperCase, splitWords } from '../text/words';
 import { joinKeys, tokenizeText } from './tokens';
 import { applySpelling, hasProperName, PROSE_TERMS, type Term } from './vocabulary';
 
 const MAX_TERM_TOKEN_COUNT = 5;
 const CONTEXT_LENGTH = 40;
+const PHRASE_BREAK = /[,;:|•()\t]|\. /;
 const LIST_SEPARATOR = /^(?: ?[,/|•;(] ?|,? (?:and|or|&) |\t)$/;
 const USAGE_CUE = /\b(?:in|[Uu]sing|[Uu]sed?|with) $/;
 const MID_SENTENCE = /(?:(?<!\S)[\p{Ll}\d]\S*|ed|^(?:Built|Wrote|Ran|Led|Use)) $|\($/u;
@@ -12,8 +13,7 @@ const COMPOUND_PREFIX = /\b(?:series|class|grade|vitamin|hepatitis|part|on the|t
 /** Continues a term into another expression: "C-suite", "Go Live", "R & D", "Unity Hospital". */
 const COMPOUND_SUFFIX =
   /^(?:-(?!based)|'|\.\p{L}|\/[Nn]o|\.? (?:&|and) D\b| (?!Developer|Programm|Engineer)\p{Lu}\p{Ll}| (?:live|to market|suite|level)\b)/u;
-/** Working with "the marketing team" is not experience of marketing. */
-const OTHER_PEOPLE = /^ (?:teams?|departments?|colleagues)\b/;
+const MODIFIED_NOUN = /^ (?:teams?|departments?|colleagues|system|software)\b/;
 const LANGUAGE_CUE =
   /\b(?:fluen|native|[a-z]+lingual|speak|spoke|conversational|translat|interpret)/i;
 
@@ -38,8 +38,9 @@ export function matchTerms(text: string, terms = PROSE_TERMS): Match[] {
     ) {
       const term = terms.get(joinKeys(phrase));
       const end = phrase.at(-1)?.end ?? start;
-      if (term && !/[,;:|•()\t]|\. /.test(text.slice(start, end))) {
-        matches.push({ term: applySpelling(term, text.slice(start, end)), start, end });
+      const written = text.slice(start, end);
+      if (term && !PHRASE_BREAK.test(written)) {
+        matches.push({ term: applySpelling(term, written), start, end });
         return;
       }
     }
@@ -52,7 +53,10 @@ function hasExpectedCase(written: string, { skill, needsContext }: Term): boolea
   if (isUpperCase(skill.name)) {
     return isUpperCase(written) || (!needsContext && /[^A-Z]/.test(skill.name));
   }
-  return !/^\p{Lu}\p{Ll}+(?: |$)/u.test(skill.name) || /^\p{Lu}/u.test(written);
+  const isAlsoCommonWord = needsContext || splitWords(written).every(isOrdinaryWord);
+  return (
+    !/^\p{Lu}\p{Ll}+(?: |$)/u.test(skill.name) || /^\p{Lu}/u.test(written) || !isAlsoCommonWord
+  );
 }
 
 function isListedBeside(
@@ -63,8 +67,9 @@ function isListedBeside(
   return (
     first !== undefined &&
     second !== undefined &&
-    hasProperName(first.term) &&
-    hasProperName(second.term) &&
+    [first, second].every(
+      ({ term }) => hasProperName(term) && term.skill.kind !== 'spokenLanguage',
+    ) &&
     LIST_SEPARATOR.test(text.slice(first.end, second.start))
   );
 }
@@ -85,6 +90,14 @@ function isConfirmedByContext(text: string, match: Match, previous?: Match, next
   );
 }
 
+/** Whether `match` only describes something else: "the marketing team", "self-taught". */
+function isModifier(text: string, { start, end }: Match): boolean {
+  return (
+    /\p{L}-$/u.test(text.slice(Math.max(0, start - 2), start)) ||
+    MODIFIED_NOUN.test(text.slice(end))
+  );
+}
+
 /** Returns the skills that a sentence or header line mentions. */
 export function findMentions(text: string, terms = PROSE_TERMS): Term[] {
   const hasLanguageCue = LANGUAGE_CUE.test(text);
@@ -95,7 +108,7 @@ export function findMentions(text: string, terms = PROSE_TERMS): Term[] {
       if (skill.kind === 'spokenLanguage') {
         return hasLanguageCue;
       }
-      if (skill.kind === 'activity' && OTHER_PEOPLE.test(text.slice(match.end))) {
+      if (!hasProperName(match.term) && isModifier(text, match)) {
         return false;
       }
       return needsContext

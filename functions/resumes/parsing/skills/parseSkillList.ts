@@ -9,6 +9,8 @@ import { applySpelling, findTerm, hasProperName, LIST_TERMS, type Term } from '.
 
 /** A part with more words than this makes its line a sentence and not a list. */
 const MAX_ITEM_WORD_COUNT = 7;
+const MIN_KNOWN_ITEM_COUNT = 2;
+const MIN_KNOWN_ITEM_SHARE = 0.3;
 const ITEM_SEPARATOR = /[,;:|•\t]| [-–—/] |\.(?: |$)/;
 const CONJUNCTION = / (?:and|or|&|\+) |\//i;
 const PARENTHESES = /\(([^()]*)\)/g;
@@ -33,7 +35,7 @@ const LABEL_KINDS: [RegExp, SkillKind][] = [
   [/certif|licen[cs]/i, 'certification'],
   [/\b(?:soft|interpersonal)\b/i, 'softSkill'],
   [/framework|librar|database|cloud/i, 'technology'],
-  [/tool|software|systems|computer|platform/i, 'tool'],
+  [/tool|software|systems|comput|platform|technolog/i, 'tool'],
 ];
 
 function findKnownTerm(item: string): Term | undefined {
@@ -78,7 +80,7 @@ function parseItem(
     partTerms.every(Boolean) ||
     partTerms.some(term => term && (hasProperName(term) || term.skill.kind === 'softSkill')) ||
     parts.every(part => part.includes(' '));
-  if (parts.length > 1 && areSeparate) {
+  if (parts.length > 1 && areSeparate && !text.includes(',')) {
     return parts.flatMap(part => parseItem(part, labelKind, allowsUnlisted));
   }
   const adjacentTerms = splitAdjacentTerms(text);
@@ -115,6 +117,15 @@ function parseCell(cell: string, labelKind: SkillKind | undefined): Term[] {
   ];
 }
 
+/** Whether `line` is a list in which enough items are known skills to trust the others. */
+export function isSkillList(line: string): boolean {
+  const items = splitItems(splitLabel(line).content);
+  return (
+    items.filter(findKnownTerm).length >=
+    Math.max(MIN_KNOWN_ITEM_COUNT, items.length * MIN_KNOWN_ITEM_SHARE)
+  );
+}
+
 /** Returns the skills in one `line` of a skills list, including those outside the vocabulary. */
 export function parseSkillList(line: string, heading = ''): Term[] {
   const { label, content } = splitLabel(line);
@@ -123,7 +134,7 @@ export function parseSkillList(line: string, heading = ''): Term[] {
   )?.[1];
   const labelTerm = findTerm(label);
   return [
-    ...(labelTerm && !labelTerm.isListOnly ? [applySpelling(labelTerm, label)] : []),
+    ...(labelTerm && !labelTerm.isListOnly && !labelKind ? [applySpelling(labelTerm, label)] : []),
     ...removeDates(content)
       .split('\t')
       .filter(cell => !matchesContactPattern(cell) || cell.includes(','))

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { CAREER_TRACKS } from '@/domain/question';
 
 import { MAX_NAME_LENGTH, type Skill, SKILL_KINDS } from '../resumeDetails';
-import ambiguousTerms from './data/ambiguousTerms.json';
+import termFlags from './data/termFlags.json';
 import impliedSkills from './data/impliedSkills.json';
 import vocabulary from './data/vocabulary.json';
 import { createKey } from './tokens';
@@ -17,6 +17,8 @@ export interface Term {
   needsContext: boolean;
   /** The term is too general to count outside a list of skills. */
   isListOnly: boolean;
+  /** Nearly every candidate has the skill, or it offers an interviewer little to discuss. */
+  isCommonplace: boolean;
 }
 
 /** A skill is a name, or an array of synonyms. */
@@ -39,8 +41,9 @@ function loadTerms(): Map<string, Term> {
           terms.set(createKey(name), {
             id: synonyms.join(),
             skill: { name, kind, careerTrack },
-            needsContext: ambiguousTerms.needsContext.includes(name),
-            isListOnly: ambiguousTerms.listOnly.includes(name),
+            needsContext: termFlags.needsContext.includes(name),
+            isListOnly: termFlags.listOnly.includes(name),
+            isCommonplace: termFlags.commonplace.includes(name),
           });
         }
       }
@@ -75,6 +78,9 @@ export const PROSE_TERMS: ReadonlyMap<string, Term> = new Map([
   ...TERMS,
 ]);
 
+/** The terms that job titles stand for, by key: "bookkeeper". */
+export const TITLE_TERMS = loadImpliedTerms(impliedSkills.titles);
+
 /** Returns the term that is the whole of `text`. */
 export function findTerm(text: string, terms: ReadonlyMap<string, Term> = TERMS): Term | undefined {
   return text.length > MAX_NAME_LENGTH ? undefined : terms.get(createKey(text));
@@ -84,8 +90,14 @@ export function hasProperName({ skill }: Term): boolean {
   return /\p{Lu}/u.test(skill.name);
 }
 
-/** Gives a common-noun `term` the resume's own spelling, such as "counseling". */
+/**
+ * Gives a common-noun `term` the resume's own spelling, such as "counseling". An acronym that means
+ * different things in different fields, such as "DBT", loses its kind.
+ */
 export function applySpelling(term: Term, text: string): Term {
+  if (termFlags.homonymousAcronyms.includes(text)) {
+    return { ...term, skill: { name: text, kind: 'unclassified', careerTrack: 'general' } };
+  }
   const name = text.toLowerCase().replace(' & ', ' and ');
   const isVariant =
     createKey(name) === createKey(term.skill.name) &&

@@ -6,9 +6,10 @@ const YEAR = '(?:19|20)(?:\\d\\d|xx)';
 const DATE = `(?:(?:\\d\\d? )?${MONTH},? ?(?:${YEAR}|'?\\d\\d)|(?:\\d\\d?[/.-]){0,2}${YEAR}|\\d\\d/\\d\\d)`;
 const RANGE_SEPARATOR = '\\s?(?:[-–—]{1,2}|to|until|till)\\s?';
 const ONGOING = '(?:present|current(?:ly)?|now|ongoing|today|date)';
+const DURATION = '(?:\\d\\d? (?:year|yr|month|mo)s? ?){1,2}';
 const DATE_RANGE = new RegExp(
   `(?<![\\w$£€])(?:(?:since|from|expected) )?(?:${MONTH}${RANGE_SEPARATOR})?${DATE}` +
-    `(?:${RANGE_SEPARATOR}(?:${DATE}|${ONGOING}|\\d\\d))?(?![\\w%+])|^(?:present|current)(?=\\t|$)`,
+    `(?:${RANGE_SEPARATOR}(?:${DATE}|${ONGOING}|\\d\\d))?(?![\\w%+])|^(?:present|current|${DURATION})(?=\\t|$)`,
   'gi',
 );
 

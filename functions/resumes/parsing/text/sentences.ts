@@ -5,7 +5,7 @@ import { isMinorWord, removeParentheses, splitWords } from './words';
 const MIN_PROSE_WORD_COUNT = 3;
 const MIN_LOWER_CASE_SHARE = 0.5;
 const ADJECTIVES_ENDING_IN_ED =
-  /^(?:advanced|applied|certified|chartered|dedicated|experienced|licensed|limited|qualified|registered|skilled|united)$/;
+  /^(?:accomplished|advanced|certified|chartered|committed|dedicated|disciplined|distinguished|experienced|licensed|limited|motivated|qualified|registered|seasoned|skilled|talented|united)$|-(?:based|focused|minded|motivated|oriented|rounded)$/;
 
 /** Returns the tense of `word` if it can start a resume statement, as in "Cut costs by 5%". */
 export function getVerbForm(word: string): 'past' | 'present' | 'passive' | undefined {
@@ -17,7 +17,7 @@ export function getVerbForm(word: string): 'past' | 'present' | 'passive' | unde
     return 'present';
   }
   const isRegularPast =
-    /^[a-z-]+[^e]ed$/.test(verb) && verb !== 'red' && !ADJECTIVES_ENDING_IN_ED.test(verb);
+    /^[a-z-]+[a-df-z]ed$/.test(verb) && verb !== 'red' && !ADJECTIVES_ENDING_IN_ED.test(verb);
   return isRegularPast || verbs.irregularPast.includes(verb) ? 'past' : undefined;
 }
 

@@ -9,6 +9,8 @@ const SHORT_WORDS =
 const MIN_LETTER_SPACED_LENGTH = 3;
 const MAX_LETTER_SPACED_LENGTH = 100;
 const MIN_SINGLE_LETTER_SHARE = 0.6;
+const TECHNICAL_SUFFIX = /.{4}(?:ic|al|ous|ing|tions?|omy|ary)$/;
+const MIN_COMPOUND_PART_LENGTH = 4;
 
 let emptyDocument: Document | undefined;
 
@@ -16,6 +18,16 @@ let emptyDocument: Document | undefined;
 export function isDictionaryWord(word: string): boolean {
   emptyDocument ??= winkNlp(model, []).readDoc('');
   return !emptyDocument.isOOV(word.toLowerCase());
+}
+
+/** Whether `word` is in the dictionary, or is formed like such a word: "cashflow", "nasogastric". */
+export function isOrdinaryWord(word: string): boolean {
+  const isCompound = [...word].some((_, index) =>
+    [word.slice(0, index), word.slice(index)].every(
+      part => part.length >= MIN_COMPOUND_PART_LENGTH && isDictionaryWord(part),
+    ),
+  );
+  return isDictionaryWord(word) || isCompound || TECHNICAL_SUFFIX.test(word);
 }
 
 export function splitWords(text: string): string[] {
@@ -37,6 +49,19 @@ export function isLetterSpaced(text: string): boolean {
   return (
     words.length <= MAX_LETTER_SPACED_LENGTH &&
     letterCount >= Math.max(MIN_LETTER_SPACED_LENGTH, words.length * MIN_SINGLE_LETTER_SHARE)
+  );
+}
+
+/** Turns "H E A D C H E F" into "HEAD CHEF". Text that is not one or two words stays spaced. */
+export function removeLetterSpacing(text: string): string {
+  const letters = text.replaceAll(' ', '');
+  const segmentations = [...letters].map((_, index) =>
+    splitWords(`${letters.slice(0, index)} ${letters.slice(index)}`),
+  );
+  return (
+    segmentations
+      .find(words => words.every(word => word.length > 2 && isDictionaryWord(word)))
+      ?.join(' ') ?? text
   );
 }
 
