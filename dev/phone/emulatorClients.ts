@@ -7,6 +7,7 @@ import type { FirebaseClients, SupportLinks } from '@/dependencies';
 import {
   DEV_FUNCTIONS_REGION,
   DEV_PROJECT_ID,
+  DEV_SUPPORT_EMAIL,
   getFunctionUrl,
   type Ports,
 } from '@/dev/environment';
@@ -34,6 +35,6 @@ export function createEmulatorClients(
 export function getDevSupportLinks(host: string, ports: Ports): SupportLinks {
   return {
     privacyPolicyUrl: getFunctionUrl(host, ports, 'privacy'),
-    supportEmail: 'support@rehearsa.test',
+    supportEmail: DEV_SUPPORT_EMAIL,
   };
 }

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 
 import { useDependencies } from '@/dependencies';
 import type { CallableRequest } from '@/domain/callables';
@@ -47,4 +48,12 @@ export function useDeleteAccount(): Mutation {
       await endSession(session);
     },
   });
+}
+
+/** Whether signing out now would lose a profile or portfolio edit. */
+export function useHasUnsentEdits(): boolean {
+  const { portfolioWrites, profileWrites, userId } = useSession();
+  const hasProfileEdit = useStore(profileWrites.pendingWrites, writes => userId in writes);
+  const hasPortfolioEdit = useStore(portfolioWrites.pendingWrites, writes => userId in writes);
+  return hasProfileEdit || hasPortfolioEdit;
 }

@@ -79,11 +79,11 @@ export function useIsEditingPortfolioItems(): boolean {
   return useIsMutating({ mutationKey: portfolioKeys.detail }) > 0;
 }
 
-/** Gets the link, creating it if needed, and passes it to the given function. */
-export function useShareLink(): Mutation<(url: string) => Promise<unknown>> {
+/** Gets the link, creating it if needed, and passes it to `handleUrl`. */
+export function useShareLink(handleUrl: (url: string) => Promise<unknown>): Mutation {
   const session = useSession();
   return useMutation({
-    async mutationFn(handleUrl) {
+    async mutationFn() {
       const url = await createShare(session).finally(() => refreshPortfolio(session.queryClient));
       await handleUrl(url);
     },
