@@ -3,14 +3,11 @@ import path from 'node:path';
 import type { Word } from '@/domain/feedback';
 
 import { computeSum, scaleToUnit } from './statistics';
-import type { Filler, SpeechAnalysis } from './types';
-import { loadSpeechModel } from './vosk';
-
-export interface SpeechAnalysisOptions {
-  signal: AbortSignal;
-  /** The largest number of recognizers that run at once. It does not affect the result. */
-  threadCount: number;
-}
+import type { Filler, SpeechAnalysis, SpeechAnalysisOptions } from './types';
+import { loadTunedModel } from './tunedModel';
+import { normalizeAudio } from './normalizeAudio';
+import { recognizeWords, transcribe } from './recognition';
+import { shiftSpan } from './timeSpans';
 
 /** `samples` is mono audio at `SAMPLE_RATE_HZ`. */
 export interface SpeechAnalyzer {
@@ -25,14 +22,18 @@ export interface SpeechAnalyzer {
 }
 
 export async function createSpeechAnalyzer(modelDirectory: string): Promise<SpeechAnalyzer> {
-  const model = await loadSpeechModel(modelDirectory);
+  const model = await loadTunedModel(modelDirectory);
   return {
     modelName: path.basename(modelDirectory),
-    transcribe: model.transcribe,
-    async analyzeSpeech(samples, { signal }) {
-      const recognized = (await model.transcribe(samples, signal)).filter(
-        word => word.endSec - word.startSec <= 2,
-      );
+    transcribe: (samples, signal) => transcribe(model, samples, signal),
+    async analyzeSpeech(samples, options) {
+      const audio = normalizeAudio(samples);
+      if (!audio) {
+        return null;
+      }
+      const recognized = (await recognizeWords(model, audio.samples, options))
+        .map(word => shiftSpan(word, audio.offsetSec))
+        .filter(word => word.endSec - word.startSec <= 2);
       if (
         new Set(recognized.filter(word => word.confidence >= 0.9).map(word => word.text)).size < 3
       ) {

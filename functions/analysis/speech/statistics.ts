@@ -24,3 +24,15 @@ export function computeQuantile(values: readonly number[], probability: number):
 export function scaleToUnit(value: number, zeroAt: number, oneAt: number): number {
   return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
 }
+
+const LEHMER_MULTIPLIER = 48_271;
+const LEHMER_MODULUS = 2 ** 31 - 1;
+
+/** A repeatable sequence of uniform numbers between 0 and 1. `seed` is a positive integer. */
+export function createRandomGenerator(seed: number): () => number {
+  let state = seed;
+  return () => {
+    state = (state * LEHMER_MULTIPLIER) % LEHMER_MODULUS;
+    return state / LEHMER_MODULUS;
+  };
+}

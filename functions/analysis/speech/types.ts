@@ -13,6 +13,12 @@ export interface Filler extends TimeSpan {
   text: string;
 }
 
+export interface SpeechAnalysisOptions {
+  signal: AbortSignal;
+  /** The largest number of recognizers that run at once. It does not affect the result. */
+  threadCount: number;
+}
+
 export interface SpeechAnalysis {
   /** In time order. Each filled pause appears as the word "um". */
   words: Word[];
