@@ -1,54 +1,104 @@
-import { STRUCTURE_PARTS } from '@/domain/feedback';
-import { roundScore } from '@/domain/scores';
+import type { AnswerType, Question } from '@/domain/question';
 
+import { type AnswerProfile, createAnswerProfile } from './answerProfile';
+import {
+  computeClarityScore,
+  computeRelevanceScore,
+  type ContentMeasures,
+  isOffTopicAnswer,
+} from './contentScores';
+import { measureKeyPointStrengths } from './keyPoints';
+import { createQuestionProfile, type QuestionProfile } from './questionProfile';
 import { loadSentenceEncoder } from './sentenceEncoder';
+import { embedPartDirections, measurePartStrength, type PartDirection } from './structure';
+import { measureOnTopicShare, measureTopicSimilarity } from './topic';
 import type { ContentAnalyzer } from './types';
-import { computeCentroid, computeDotProduct, normalizeVector, rescaleValue } from './vectors';
+import {
+  embedWordingDirections,
+  measureOwnership,
+  measureSpecificity,
+  measureSubstance,
+} from './wording';
 
 export type { ContentAnalyzer };
 
-const WINDOW_WORD_COUNT = 25;
+const MAX_CACHED_QUESTION_COUNT = 200;
+const MIN_COVERED_STRENGTH = 0.5;
+
+interface PreparedQuestion extends QuestionProfile {
+  partDirections: PartDirection[];
+}
+
+function measureContent(
+  answer: AnswerProfile,
+  { topic, keyPointTopics, partDirections }: PreparedQuestion,
+  specificity: number,
+): ContentMeasures {
+  const partStrengths = partDirections.map(part => measurePartStrength(answer, part, specificity));
+  return {
+    topicSimilarity: measureTopicSimilarity(answer, topic),
+    onTopicShare: measureOnTopicShare(answer, topic),
+    recitedShare: answer.recitedShare,
+    repetitionShare: answer.repetitionShare,
+    specificity,
+    substance: measureSubstance(answer),
+    keyPointStrengths: measureKeyPointStrengths(answer, keyPointTopics, partStrengths, specificity),
+    partStrengths,
+  };
+}
 
 export async function createContentAnalyzer(): Promise<ContentAnalyzer> {
   const encoder = await loadSentenceEncoder();
+  const wordingDirections = await embedWordingDirections(encoder);
+  const partDirectionsByType = new Map<AnswerType, PartDirection[]>();
+  const preparedQuestions = new Map<string, Promise<PreparedQuestion>>();
+
+  async function embedQuestion(question: Question): Promise<PreparedQuestion> {
+    const partDirections =
+      partDirectionsByType.get(question.answerType) ??
+      (await embedPartDirections(question.answerType, wordingDirections.vague, encoder));
+    partDirectionsByType.set(question.answerType, partDirections);
+    return { ...(await createQuestionProfile(question, encoder)), partDirections };
+  }
+
+  function getPreparedQuestion(question: Question): Promise<PreparedQuestion> {
+    const cacheKey = JSON.stringify(question);
+    const preparedQuestion = preparedQuestions.get(cacheKey) ?? embedQuestion(question);
+    if (preparedQuestions.size >= MAX_CACHED_QUESTION_COUNT) {
+      preparedQuestions.clear();
+    }
+    preparedQuestions.set(cacheKey, preparedQuestion);
+    return preparedQuestion;
+  }
+
   return {
     async prepareQuestion(question) {
-      await encoder.embedTexts([question.text]);
+      await getPreparedQuestion(question);
     },
+
     async analyzeContent(words, question) {
-      const targets = await encoder.embedTexts([question.text, ...question.keyPoints]);
-      const parts = STRUCTURE_PARTS[question.answerType];
-      const partEmbeddings = await encoder.embedTexts(parts);
-      const windows = await encoder.embedTexts(
-        Array.from({ length: Math.ceil(words.length / WINDOW_WORD_COUNT) }, (_, index) =>
-          words.slice(index * WINDOW_WORD_COUNT, (index + 1) * WINDOW_WORD_COUNT).join(' '),
-        ),
-      );
-      const isHeard = (target: readonly number[] = []): boolean =>
-        windows.some(window => computeDotProduct(window, target) > 0.4);
-      const onTopicShare = rescaleValue(
-        computeDotProduct(
-          normalizeVector(computeCentroid(windows)),
-          normalizeVector(computeCentroid(targets)),
-        ),
-        [0.35, 0.7],
-      );
+      const preparedQuestion = await getPreparedQuestion(question);
+      const answer = await createAnswerProfile(words, question, encoder);
+      const specificity = measureSpecificity(answer, wordingDirections, encoder);
+      const measures = measureContent(answer, preparedQuestion, specificity);
+      const isOffTopic = isOffTopicAnswer(measures);
+      const isCovered = (strength = 0): boolean =>
+        !isOffTopic && measures.substance * strength >= MIN_COVERED_STRENGTH;
       return {
-        relevance: roundScore(100 * onTopicShare),
-        clarity: roundScore(100 * onTopicShare),
+        relevance: computeRelevanceScore(measures),
+        clarity: computeClarityScore(measures),
         keyPointCoverage: question.keyPoints.map((keyPoint, index) => ({
           keyPoint,
-          isCovered: isHeard(targets[index + 1]),
+          isCovered: isCovered(measures.keyPointStrengths[index]),
         })),
-        structureCoverage: parts.map((part, index) => ({
+        structureCoverage: preparedQuestion.partDirections.map(({ part }, index) => ({
           part,
-          isCovered: isHeard(partEmbeddings[index]),
+          isCovered: isCovered(measures.partStrengths[index]),
         })),
-        onTopicShare,
-        repetitionShare:
-          words.filter((word, index) => word === words[index - 1]).length / (words.length || 1),
-        ownership: rescaleValue(words.filter(word => word === 'i').length, [0, 5]),
-        isOffTopic: onTopicShare < 0.2,
+        onTopicShare: measures.onTopicShare,
+        repetitionShare: measures.repetitionShare,
+        ownership: measureOwnership(answer, wordingDirections, question.answerType),
+        isOffTopic,
       };
     },
   };

@@ -11,8 +11,10 @@ import type { Vector } from './vectors';
 const BATCH_SIZE = 32;
 
 export interface SentenceEncoder {
-  /** Returns one unit vector per non-empty text. The model ignores tokens after the 128th. */
+  /** Returns one unit vector per text. The model ignores tokens after the 128th. */
   embedTexts(texts: readonly string[]): Promise<Vector[]>;
+  /** Estimates the natural logarithm of the frequency of `word` in English. */
+  estimateLogFrequency(word: string): number;
 }
 
 /** Loads Universal Sentence Encoder lite from its npm package. */
@@ -22,10 +24,15 @@ export async function loadSentenceEncoder(): Promise<SentenceEncoder> {
   const vocabulary: Vocabulary = JSON.parse(
     await readFile(path.join(modelDirectory, 'vocab.json'), 'utf8'),
   );
-  const tokenizeText = createTokenizer(vocabulary);
+  const tokenizeWord = createTokenizer(vocabulary);
 
   async function embedBatch(texts: readonly string[]): Promise<Vector[]> {
-    const tokenRows = texts.map(tokenizeText);
+    const tokenRows = texts.map(text =>
+      text
+        .trim()
+        .split(/\s+/)
+        .flatMap(word => tokenizeWord(word).tokenIds),
+    );
     const positions = tokenRows.flatMap((tokenIds, row) =>
       tokenIds.map((_, column) => [row, column]),
     );
@@ -47,5 +54,6 @@ export async function loadSentenceEncoder(): Promise<SentenceEncoder> {
       }
       return embeddings;
     },
+    estimateLogFrequency: word => tokenizeWord(word).logProbability,
   };
 }

@@ -5,21 +5,21 @@ const WORD_START_MARKER = '▁';
 const UNKNOWN_TOKEN = { id: 0, logProbability: -100 };
 const RESERVED_TOKEN_COUNT = 6;
 
-interface Segmentation {
+export interface Segmentation {
   tokenIds: number[];
   logProbability: number;
 }
 
-/** Returns a function that finds the most probable token ids of a text (unigram Viterbi). */
-export function createTokenizer(vocabulary: Vocabulary): (text: string) => number[] {
+/** Returns a function that finds the most probable tokens of a word (unigram Viterbi). */
+export function createTokenizer(vocabulary: Vocabulary): (word: string) => Segmentation {
   const tokensByPiece = new Map(
     vocabulary
       .map(([piece, logProbability], id) => [piece, { id, logProbability }] as const)
       .slice(RESERVED_TOKEN_COUNT),
   );
 
-  function tokenizeWord(word: string): number[] {
-    const markedWord = WORD_START_MARKER + word;
+  return word => {
+    const markedWord = WORD_START_MARKER + word.normalize('NFKC');
     let best: Segmentation = { tokenIds: [], logProbability: 0 };
     const bestByPrefixLength = [best];
     for (let end = 1; end <= markedWord.length; end++) {
@@ -37,8 +37,6 @@ export function createTokenizer(vocabulary: Vocabulary): (text: string) => numbe
       }
       bestByPrefixLength.push(best);
     }
-    return best.tokenIds;
-  }
-
-  return text => (text.normalize('NFKC').match(/\S+/g) ?? []).flatMap(tokenizeWord);
+    return best;
+  };
 }

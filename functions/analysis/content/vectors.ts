@@ -1,13 +1,6 @@
+import { computeMean } from '../speech/statistics';
+
 export type Vector = readonly number[];
-
-export function computeSum(values: readonly number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
-
-/** Returns 0 for an empty list. */
-export function computeMean(values: readonly number[]): number {
-  return values.length === 0 ? 0 : computeSum(values) / values.length;
-}
 
 export function computeDotProduct(left: Vector, right: Vector): number {
   return left.reduce((sum, value, index) => sum + value * (right[index] ?? 0), 0);
@@ -19,12 +12,22 @@ export function computeCentroid(vectors: readonly Vector[]): Vector {
   );
 }
 
-export function normalizeVector(vector: Vector): Vector {
+function normalizeVector(vector: Vector): Vector {
   const norm = Math.hypot(...vector);
   return vector.map(value => value / norm);
 }
 
-/** Maps `value` linearly so that `zeroAt` gives 0 and `oneAt` gives 1, and clamps it to 0-1. */
-export function rescaleValue(value: number, [zeroAt, oneAt]: readonly [number, number]): number {
-  return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
+/** The unit vector along the centroid of `vectors`. Empty if `vectors` is empty. */
+export function computeMeanDirection(vectors: readonly Vector[]): Vector {
+  return normalizeVector(computeCentroid(vectors));
+}
+
+/** The unit vector along `vector` - `weight` * `baseline`. */
+export function subtractBaseline(vector: Vector, baseline: Vector, weight: number): Vector {
+  return normalizeVector(vector.map((value, index) => value - weight * (baseline[index] ?? 0)));
+}
+
+/** The largest dot product of any of `vectors` with `direction`, and at least 0. */
+export function computeMaxSimilarity(vectors: readonly Vector[], direction: Vector): number {
+  return Math.max(0, ...vectors.map(vector => computeDotProduct(vector, direction)));
 }
