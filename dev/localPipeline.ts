@@ -1,6 +1,7 @@
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 
+import type { FeedbackContent } from '@/domain/feedback';
 import { ANALYSIS_TIMEOUT_MS } from '@/domain/limits';
 import type { Question } from '@/domain/question';
 import { findLibraryQuestion } from '@/domain/questions';
@@ -23,6 +24,8 @@ export interface LocalPipeline {
     inputPath: string,
     options?: Partial<Pick<PipelineRequest, 'question' | 'signal' | 'onStage'>>,
   ): Promise<PipelineResult>;
+  /** Like `analyzeFile`, but rejects unless the file is scored. */
+  scoreFile(inputPath: string, question?: Question): Promise<FeedbackContent>;
   close(): Promise<void>;
 }
 
@@ -45,18 +48,27 @@ export async function startLocalPipeline(speechModelDirectory: string): Promise<
   await analyzer.waitUntilLoaded().finally(() => rm(workerDirectory, { recursive: true }));
   const pipeline = createRecordingPipeline({ analyzer, mediaTools });
 
+  const analyzeFile: LocalPipeline['analyzeFile'] = (inputPath, options) =>
+    withTemporaryDirectory(outputDirectory =>
+      pipeline.processRecording({
+        inputPath,
+        outputDirectory,
+        question: getLibraryQuestion(),
+        signal: AbortSignal.timeout(ANALYSIS_TIMEOUT_MS),
+        onStage: () => {},
+        ...options,
+      }),
+    );
+
   return {
+    analyzeFile,
+    async scoreFile(inputPath, question = getLibraryQuestion()) {
+      const result = await analyzeFile(inputPath, { question });
+      if (result.status === 'failed') {
+        throw new Error(`${inputPath} was not scored: ${result.message}`);
+      }
+      return result.feedback;
+    },
     close: analyzer.close,
-    analyzeFile: (inputPath, options) =>
-      withTemporaryDirectory(outputDirectory =>
-        pipeline.processRecording({
-          inputPath,
-          outputDirectory,
-          question: getLibraryQuestion(),
-          signal: AbortSignal.timeout(ANALYSIS_TIMEOUT_MS),
-          onStage: () => {},
-          ...options,
-        }),
-      ),
   };
 }

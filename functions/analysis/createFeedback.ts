@@ -62,8 +62,8 @@ export function createFeedback(
     relevance: content.relevance,
   };
   const tipInput = { question, durationSec, subScores, wpm, speech, content, gaze };
-  const words = speech.words.map(word => ({
-    text: maskProfanity(word.text),
+  const words = speech.words.map((word, index) => ({
+    text: maskProfanity(word.text, speech.words[index + 1]?.text),
     ...roundTimeSpan(word),
   }));
 

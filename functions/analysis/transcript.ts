@@ -7,9 +7,26 @@ const profanityMatcher = new RegExpMatcher({
   ...englishRecommendedTransformers,
 });
 
+// The matcher also finds its patterns inside ordinary words, such as "assortment" and "cockpit".
+// A match counts only if the rest of the word is one of these affixes.
+const PROFANITY_PREFIX = /^(bull|cluster|dip|dumb|horse|jack|mother)?$/;
+const PROFANITY_SUFFIX = /^(e|e?d|er|head|hole|ie|in|in'|ing|load|o|sucker|t?y)?('?s)?$/;
+const ACCEPTED_PHRASE = /^(cum laude|cummings|cummins|rapped|sex)\b/;
+
+function isProfane(word: string): boolean {
+  return profanityMatcher
+    .getAllMatches(word)
+    .some(
+      ({ startIndex, endIndex }) =>
+        PROFANITY_PREFIX.test(word.slice(0, startIndex)) &&
+        PROFANITY_SUFFIX.test(word.slice(endIndex + 1)),
+    );
+}
+
 /** Replaces all but the first letter of a profane `word` with asterisks. */
-export function maskProfanity(word: string): string {
-  return profanityMatcher.hasMatch(word) ? word.charAt(0).padEnd(word.length, '*') : word;
+export function maskProfanity(word: string, nextWord = ''): string {
+  const isMasked = isProfane(word) && !ACCEPTED_PHRASE.test(`${word} ${nextWord}`);
+  return isMasked ? word.charAt(0).padEnd(word.length, '*') : word;
 }
 
 export function getWordsWithoutFillers({

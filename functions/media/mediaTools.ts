@@ -20,6 +20,9 @@ export class InvalidMediaError extends Error {}
 /** MP4, QuickTime, Matroska and WebM. Playlist demuxers, which open other files, are excluded. */
 const VIDEO_DEMUXERS = ['mov', 'matroska'];
 const MAX_ERROR_MESSAGE_LENGTH = 500;
+/** Failures of the machine or of the ffmpeg build, for which the input file is not at fault. */
+const ENVIRONMENT_ERROR =
+  /No space left|Cannot allocate memory|Unknown encoder|No such filter|Unrecognized option|shared libraries/;
 
 /** The ffmpeg or ffprobe arguments that open `inputPath` as a local file and as nothing else. */
 export function getInputArguments(inputPath: string, demuxers = VIDEO_DEMUXERS): string[] {
@@ -53,7 +56,8 @@ export async function streamMediaTool<Output>(
     }
     if (exitCode !== 0) {
       const details = stderr.trim().slice(-MAX_ERROR_MESSAGE_LENGTH);
-      throw new InvalidMediaError(`${toolPath} exited with code ${exitCode}: ${details}`);
+      const message = `${toolPath} exited with code ${exitCode}: ${details}`;
+      throw ENVIRONMENT_ERROR.test(stderr) ? new Error(message) : new InvalidMediaError(message);
     }
     return output;
   } finally {

@@ -4,7 +4,12 @@ import type { Readable } from 'node:stream';
 import type { TimeSpan } from '@/domain/feedback';
 import { MAX_VIDEO_SECONDS } from '@/domain/limits';
 
-import { getInputArguments, type MediaContext, streamMediaTool } from './mediaTools';
+import {
+  getInputArguments,
+  InvalidMediaError,
+  type MediaContext,
+  streamMediaTool,
+} from './mediaTools';
 
 interface PacketSummary extends TimeSpan {
   maxKeyframeIntervalSec: number;
@@ -33,6 +38,9 @@ async function summarizePackets(csv: Readable, videoStreamIndex: number): Promis
       maxKeyframeIntervalSec = Math.max(maxKeyframeIntervalSec, timeSec - keyframeSec);
       keyframeSec = flags.includes('K') ? timeSec : keyframeSec;
     }
+  }
+  if (keyframeSec === undefined) {
+    throw new InvalidMediaError(`Video stream ${videoStreamIndex} has no frames.`);
   }
   return { startSec: Math.min(Math.max(0, startSec), endSec), endSec, maxKeyframeIntervalSec };
 }
