@@ -1,6 +1,8 @@
+import { hasOrganizationWord, isJobTitle, isLocation, splitPhrases } from './entries/phrases';
 import type { Section } from './sections/splitSections';
-import { hasOrganizationWord, isJobTitle, isLocation } from './entries/phrases';
 import { findTerm } from './skills/vocabulary';
+import { containsDate } from './text/dates';
+import { isProse } from './text/sentences';
 import { splitLabel, splitWords } from './text/words';
 
 /** The candidate's name is among this many leading paragraphs of a column or contact section. */
@@ -73,4 +75,14 @@ export function createContactDetector(sections: Section[]): ContactDetector {
   return text =>
     matchesContactPattern(text) ||
     names.some(words => words.every(word => text.toLowerCase().includes(word)));
+}
+
+/** Removes the lines that start with a contact detail, such as the name in a running header. */
+export function removeContactLines(section: Section, hasContactDetails: ContactDetector): Section {
+  const isContactLine = (text: string): boolean =>
+    !isProse(text) && !containsDate(text) && hasContactDetails(splitPhrases(text)[0]?.text ?? '');
+  // A project named after its URL still has to end the project before it.
+  return section.kind === 'projects'
+    ? section
+    : { ...section, paragraphs: section.paragraphs.filter(({ text }) => !isContactLine(text)) };
 }

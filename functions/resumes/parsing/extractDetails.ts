@@ -1,4 +1,4 @@
-import { createContactDetector } from './contactDetails';
+import { createContactDetector, removeContactLines } from './contactDetails';
 import type { Paragraph } from './documents/types';
 import { extractAchievements } from './entries/extractAchievements';
 import { extractEducation } from './entries/extractEducation';
@@ -23,8 +23,9 @@ function attachSkills<T extends { evidenceLines: string[] }>(
 
 /** Extracts the stored details from the `paragraphs` of a resume. */
 export function extractDetails(paragraphs: Paragraph[]): ResumeDetails {
-  const sections = splitSections(paragraphs);
-  const hasContactDetails = createContactDetector(sections);
+  const allSections = splitSections(paragraphs);
+  const hasContactDetails = createContactDetector(allSections);
+  const sections = allSections.map(section => removeContactLines(section, hasContactDetails));
   const redactName = (name: string | null): string | null =>
     name && !hasContactDetails(name) ? name : null;
 

@@ -1,5 +1,6 @@
 import { SaxesParser, type SaxesTagPlain } from 'saxes';
 
+import { MAX_NAME_LENGTH } from '../resumeDetails';
 import { ResumeParseError } from '../ResumeParseError';
 import { getSectionKind, isStandardHeading } from '../sections/headings';
 import {
@@ -34,10 +35,22 @@ const FALSE_VALUES = new Set(['0', 'false', 'off']);
 /** People align text with repeated spaces as well as with tabs. */
 const ALIGNMENT_SPACES = /[ \u00A0]{3,}/g;
 
+/** Several times what `MAX_RESUME_PAGE_COUNT` pages need with each word formatted separately. */
+const MAX_ELEMENT_COUNT = 1_000_000;
+const MAX_CONTAINER_DEPTH = 50;
+
 interface OpenParagraph {
   lines: { text: string; runFormat: string }[];
   styleName: string;
   isListItem: boolean;
+}
+
+function separatesPhrases(before: string, after: string): boolean {
+  return (
+    before.length <= MAX_NAME_LENGTH &&
+    (before.endsWith(' ') || after.startsWith(' ')) &&
+    isPhraseBoundary(before.trim(), after.trim())
+  );
 }
 
 function hasOwnSection(paragraphs: Paragraph[]): boolean {
@@ -74,6 +87,7 @@ export class WordXmlReader {
   private isInText = false;
   private skippedDepth = 0;
   private characterCount = 0;
+  private elementCount = 0;
 
   readPart(xml: string): Paragraph[] {
     this.containers = [[]];
@@ -89,7 +103,18 @@ export class WordXmlReader {
     return [...this.containers.flat(), ...this.sidebars].flat();
   }
 
+  private checkLimits(): void {
+    if (this.characterCount > MAX_CHARACTER_COUNT || this.elementCount > MAX_ELEMENT_COUNT) {
+      throw new ResumeParseError('tooManyPages');
+    }
+    if (this.containers.length > MAX_CONTAINER_DEPTH) {
+      throw new ResumeParseError('corrupt');
+    }
+  }
+
   private openElement({ name, attributes }: SaxesTagPlain): void {
+    this.elementCount++;
+    this.checkLimits();
     const paragraph = this.openParagraphs.at(-1);
     const value = attributes['w:val'] ?? '';
     const character = CHARACTER_ELEMENTS.get(name);
@@ -134,20 +159,13 @@ export class WordXmlReader {
 
   private appendText(text: string): void {
     this.characterCount += text.length;
-    if (this.characterCount > MAX_CHARACTER_COUNT) {
-      throw new ResumeParseError('tooManyPages');
-    }
+    this.checkLimits();
     const lines = this.openParagraphs.at(-1)?.lines;
     const line = lines?.at(-1);
     if (text === '\n') {
       lines?.push({ text: '', runFormat: '' });
     } else if (line && !this.run.isHidden) {
-      const isAfterSpace = line.text.endsWith(' ') || text.startsWith(' ');
-      if (
-        isAfterSpace &&
-        this.run.format !== this.previousFormat &&
-        isPhraseBoundary(line.text.trim(), text.trim())
-      ) {
+      if (this.run.format !== this.previousFormat && separatesPhrases(line.text, text)) {
         line.text += '\t';
       }
       this.previousFormat = text.trim() ? this.run.format : this.previousFormat;

@@ -62,7 +62,13 @@ function mergeRow(row: TextBox[]): Cell[] {
     const next: Cell = { ...fragment, textLeft: fragment.left, lastFontName: fragment.fontName };
     const cell = cells.at(-1);
     const gap = cell ? (fragment.left - cell.right) / fragment.fontSize : Infinity;
-    if (cell && gap < MAX_BULLET_GAP && gap > MIN_SPACE_GAP && !removeBullet(cell.text)) {
+    if (
+      cell &&
+      gap < MAX_BULLET_GAP &&
+      gap > MIN_SPACE_GAP &&
+      cell.text.length === 1 &&
+      !removeBullet(cell.text)
+    ) {
       Object.assign(cell, next, { text: `• ${fragment.text}`, left: cell.left });
     } else if (!cell || startsCell(cell, fragment, gap)) {
       cells.push(next);

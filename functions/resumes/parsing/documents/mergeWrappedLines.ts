@@ -22,7 +22,7 @@ const NEIGHBOR_COUNT = 8;
 const MAX_PARAGRAPH_LENGTH = 2000;
 /** Covers the space before a word and the error of estimating its width. */
 const WRAP_SLACK_CHARACTER_COUNT = 3;
-const OPEN_ENDING = /(?:[,&/(]|\p{L}-|\b(?:and|or|of|in|at|for|to|with|the|by))$/u;
+const OPEN_ENDING = /(?:[,&/(]|\p{L}-|\b(?:AND|OF|and|or|of|in|at|for|to|with|the|by))$/u;
 const CONTINUATION_START = /^(?:\p{Ll}+(?![\p{L}@]|\.\p{L})|[&(])/u;
 
 /** The lines of one wrapped paragraph. */

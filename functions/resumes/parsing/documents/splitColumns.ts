@@ -1,11 +1,13 @@
 import { isJobTitle } from '../entries/phrases';
-import { getSectionKind, hasHeadingShape, isStandardHeading } from '../sections/headings';
+import {
+  getSectionKind,
+  hasHeadingShape,
+  isStandardHeading,
+  MAX_HEADING_COUNT,
+} from '../sections/headings';
 import { isUpperCase } from '../text/words';
 import { type Cell, getFontKey } from './mergeFragments';
 import { endsWrappedText } from './mergeWrappedLines';
-
-/** Bounds the search time. A resume has far fewer section headings. */
-const MAX_HEADING_COUNT = 40;
 
 /** The cells from `startIndex` up to `endIndex`, none of which crosses `gutterX`. */
 interface Band {

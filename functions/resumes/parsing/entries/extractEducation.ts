@@ -12,7 +12,7 @@ const QUALIFICATION_ABBREVIATION =
 const DEGREE_WITHOUT_SUBJECT =
   /^(?:(?!MBA)[BMP]\S+|(?:bachelor|master|associate)\S* (?:of (?:arts|science)|degree))$/i;
 const INSTITUTION =
-  /\b(?:universi\w+|college|institute?|school|academy|polytechnic|conservato\w+|sixth form)\b/i;
+  /\b(?:universi\w+|college|institute?|school|academy|polytechnic|conservato\w+|sixth form)\b|\w{4} Tech$/i;
 
 function isQualification(text: string): boolean {
   return (

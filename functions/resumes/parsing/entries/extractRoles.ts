@@ -24,7 +24,9 @@ function extractSectionRoles(section: Section): WithEvidence<Role>[] {
   let openRole: { evidenceLines: string[]; hasDate: boolean } | undefined;
 
   for (const entry of parseRoleHeaders(splitEntries(section.paragraphs, isJobTitle))) {
-    const { title, employer, hasDate, headers, descriptionLines } = entry;
+    const { title, hasDate, headers, descriptionLines } = entry;
+    const employer: string | null =
+      sharedEmployer && entry.couldBeDepartment ? null : entry.employer;
     if (isRole(entry, section)) {
       if (employer || headers.some(({ text }) => SELF_EMPLOYMENT.test(text))) {
         sharedEmployer = entry.isEmployerAboveTitle ? employer : null;

@@ -1,7 +1,7 @@
 import type { Role } from '../resumeDetails';
 import { findTerm } from '../skills/vocabulary';
 import { containsDate } from '../text/dates';
-import { isDictionaryWord, splitWords } from '../text/words';
+import { extractParentheses, isDictionaryWord, removeParentheses, splitWords } from '../text/words';
 import {
   hasOrganizationWord,
   isJobTitle,
@@ -18,10 +18,10 @@ import type { Entry } from './splitEntries';
 export const SELF_EMPLOYMENT =
   /\b(?:freelanc|self[- ]employ|independent |various |private (?:client|famil|tutor))/i;
 const NON_EMPLOYER =
-  /^(?:(?:full|part)[- ]time|contract|permanent|temporary|seasonal|internship|placement|remote|hybrid|on-?site|online|confidential|present|company(?: name)?|employer|organi[sz]ation|position|role|(?:job )?title|designation|dates?|duration|period|client|city|state|location|(?:key |main )?(?:responsibilities|duties|achievements|accomplishments|projects)|career break|\w+ (?:leave|cover))$/i;
+  /^(?:(?:full|part)[- ]time|contract|permanent|temporary|seasonal|internship|placement|remote|hybrid|on-?site|online|confidential|present|current|company(?: name)?|employer|organi[sz]ation|position|role|(?:job )?title|designation|dates?|duration|period|client|city|state|location|(?:key |main )?(?:responsibilities|duties|achievements|accomplishments|projects)|career break|\w+ (?:leave|cover))$/i;
 const DEPARTMENT =
   /\b(?:department|dept|division|team|unit|ward|committee|desk|icu|operations|engineering|finance|platform|payments|growth|infrastructure|emea|apac)$/i;
-const GRADE = /^(?:year|grade|band|level|key stage) \d/i;
+const GRADE = /^(?:year|grade|band|level|tier|key stage) \d/i;
 
 const OCCUPATION_SUFFIX = /(?:ist|ian|[eo]r|ant|man|hand)$/i;
 
@@ -37,6 +37,8 @@ interface HeaderPhrase extends Phrase {
 export interface RoleEntry extends Entry, Pick<Role, 'title' | 'employer'> {
   hasDate: boolean;
   isEmployerAboveTitle: boolean;
+  /** The employer follows the title and a comma, as a department does: "Director, Supply Chain". */
+  couldBeDepartment: boolean;
 }
 
 function isName(text: string): boolean {
@@ -131,12 +133,17 @@ function findUnlistedTitle(
   );
 }
 
+/** Puts remarks such as "(Nights)" last, because the first of equally likely employers wins. */
+function moveParenthesesToEnd(line: string): string {
+  return [removeParentheses(line), ...extractParentheses(line)].join('\t');
+}
+
 function splitHeaderPhrases({ headers }: Entry): HeaderPhrase[] {
   return headers.flatMap(({ text, styleKey }, lineIndex) =>
-    splitPhrases(text).map((phrase, index) => ({
+    splitPhrases(moveParenthesesToEnd(text)).map((phrase, index) => ({
       ...phrase,
       lineIndex,
-      position: `${styleKey} ${index}`,
+      position: `${styleKey} ${containsDate(text)} ${index}`,
     })),
   );
 }
@@ -156,6 +163,12 @@ export function parseRoleHeaders(entries: Entry[]): RoleEntry[] {
         ? splitEmployerFromTitle(title.text)
         : { title: title?.text ?? null, employer: employer?.text ?? null }),
       hasDate,
+      couldBeDepartment:
+        employer !== undefined &&
+        employer.previousText === title?.text &&
+        !employer.nextText &&
+        !hasOrganizationWord(employer.text) &&
+        employer.text.split(/[ &-]+/).every(isDictionaryWord),
       isEmployerAboveTitle: (employer?.lineIndex ?? Infinity) < (title?.lineIndex ?? Infinity),
     };
   });

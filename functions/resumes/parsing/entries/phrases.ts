@@ -1,33 +1,37 @@
 import { MAX_NAME_LENGTH } from '../resumeDetails';
+import { removeDates } from '../text/dates';
+import { isProse } from '../text/sentences';
 import {
+  isDictionaryWord,
   isLetterSpaced,
   isMinorWord,
   normalizeCapitals,
   splitWords,
   trimPunctuation,
 } from '../text/words';
-import { removeDates } from '../text/dates';
-import { isProse } from '../text/sentences';
 import locations from './data/locations.json';
 import organizationWords from './data/organizationWords.json';
 import titleWords from './data/titleWords.json';
 
 const MAX_NAME_WORD_COUNT = 9;
-const SEGMENT_SEPARATOR = /[\t|•()—]| [-–/]{1,2} |: /;
-const PHRASE_SEPARATOR = /,(?! ?(?:Inc|Ltd|LLC|LLP|PLC|P\.?C|Co)\b)|;| at | @ /i;
+/** The last alternative is the hyphen that job boards write in "Acme-Fresno, CA". */
+const SEGMENT_SEPARATOR =
+  /[\t|•()—]| [-–/]{1,2} |: |(?<!Winston|Wilkes)-(?=[A-Z][\w ]{2,20}, [A-Z]{2}\b)/;
+const PHRASE_SEPARATOR = /,(?! ?(?:Inc|Ltd|LLC|LLP|PLC|P\.?C)\b)|;| at | @ /i;
 /** A name with a comma in it: "Hearth, Home & Hope". */
 const PARTNERSHIP_NAME = /^ ?\p{Lu}\p{Ll}+, \p{Lu}\p{Ll}+ & \p{Lu}/u;
 /** What may follow the head noun of a title: "Head of Sales", "Engineer II". */
 const TITLE_SUFFIX =
   / (?:(?:of|for|to|in|de) .*|(?:(?:level|grade|band|tier) )?(?:\d+|i{1,3}|iv))$/;
 const ABBREVIATION = /\b(?:Inc|Ltd|Co|Corp|\p{Lu})\.$/u;
+const CAPITALIZED_START = /^(?:the |\d\w* )?\S*\p{Lu}/u;
+const SENIORITY = /^(?:senior|junior|trainee|deputy|apprentice) /i;
 const REGIONS = new Set(locations.regions.map(name => name.toLowerCase()));
 const CITIES = new Set(locations.cities.map(name => name.toLowerCase()));
 
 /** A title, name or location in the header of an entry. */
 export interface Phrase {
   text: string;
-
   /** The neighbors in the same comma-separated segment, or empty strings. */
   previousText: string;
   nextText: string;
@@ -59,6 +63,10 @@ export function splitPhrases(line: string): Phrase[] {
     );
 }
 
+function isLowerCaseBrand(text: string): boolean {
+  return /^[a-z]{4,}$/.test(text) && !isDictionaryWord(text);
+}
+
 /** Whether `text` can be quoted in a question as the name of something. */
 export function isProperName(text: string): boolean {
   const words = splitWords(text);
@@ -66,7 +74,7 @@ export function isProperName(text: string): boolean {
     text.length > 1 &&
     text.length <= MAX_NAME_LENGTH &&
     words.length <= MAX_NAME_WORD_COUNT &&
-    /^(?:the |\d\w* )?\S*\p{Lu}/u.test(text) &&
+    (CAPITALIZED_START.test(text) || isLowerCaseBrand(text)) &&
     !isMinorWord(words.at(-1) ?? '') &&
     !isLetterSpaced(text) &&
     !isProse(text)
@@ -75,7 +83,9 @@ export function isProperName(text: string): boolean {
 
 export function isJobTitle(text: string): boolean {
   const headNoun = text.toLowerCase().replace(TITLE_SUFFIX, '').split(/[ /-]/).at(-1) ?? '';
-  return titleWords.nouns.includes(headNoun) && isProperName(text);
+  const hasSeniority =
+    SENIORITY.test(text) && !/project|thesis|year/i.test(text) && !hasOrganizationWord(text);
+  return (titleWords.nouns.includes(headNoun) || hasSeniority) && isProperName(text);
 }
 
 export function isTitleModifier(word: string): boolean {

@@ -1,5 +1,5 @@
 import type { Paragraph } from '../documents/types';
-import { containsDate } from '../text/dates';
+import { containsDate, isDateOnly } from '../text/dates';
 import { isProse, startsWithVerb } from '../text/sentences';
 import { splitLabel } from '../text/words';
 import { isProperName, splitPhrases } from './phrases';
@@ -7,6 +7,8 @@ import { isProperName, splitPhrases } from './phrases';
 const MAX_HEADER_LINE_LENGTH = 200;
 const HEADER_LABEL =
   /\b(?:company|employer|organi[sz]ation|position|role|title|designation|project|degree)\b/i;
+const NARRATED_HEADER =
+  /^(?:I |currently |presently )?work(?:ed|ing)? as (?:an? )?(.{3,60}?) (?:at|with|in|for) /i;
 const SENTENCE_ENDING = / \p{Ll}{4,}\.$/u;
 /** Separates a header from a description on the same line. */
 const DESCRIPTION_SEPARATOR = /(?: [-–—|] |: |\t|(?<=[\d)])\. )/g;
@@ -22,6 +24,12 @@ type KeyPhraseTest = (text: string) => boolean;
 
 function hasKeyPhrase(line: string, isKeyPhrase: KeyPhraseTest): boolean {
   return splitPhrases(line).some(({ text }) => isKeyPhrase(text));
+}
+
+/** Rewrites "Worked as a Buyer with Acme" as "Buyer at Acme". */
+function rewriteNarratedHeader(paragraph: Paragraph): Paragraph {
+  const text = paragraph.text.replace(NARRATED_HEADER, '$1 at ');
+  return isProse(text) ? paragraph : { ...paragraph, text };
 }
 
 /** Returns the leading part of `paragraph` that names an entry, which may be all or none of it. */
@@ -57,7 +65,8 @@ function splitRepeatedHeaders(
     headers.flatMap(({ text }, index) => (test(text) ? [index] : []));
   const keyIndexes = findIndexes(line => hasKeyPhrase(line, isKeyPhrase));
   const dateIndexes = findIndexes(containsDate);
-  const anchors = keyIndexes.length > 0 ? keyIndexes : dateIndexes;
+  const isOneEntryPerLine = headers.every(({ text }) => containsDate(text) && !isDateOnly(text));
+  const anchors = isOneEntryPerLine || keyIndexes.length === 0 ? dateIndexes : keyIndexes;
   if (anchors.length < 2 || dateIndexes.length === 1) {
     return [{ headers, descriptionLines }];
   }
@@ -76,7 +85,7 @@ function splitRepeatedHeaders(
 export function splitEntries(paragraphs: Paragraph[], isKeyPhrase: KeyPhraseTest): Entry[] {
   let entry: Entry = { headers: [], descriptionLines: [] };
   const entries = [entry];
-  for (const paragraph of paragraphs) {
+  for (const paragraph of paragraphs.map(rewriteNarratedHeader)) {
     const header = extractHeader(paragraph, isKeyPhrase);
     const description = paragraph.text.slice(header.length).replace(/^[\s:|.–—-]+(?<=\s)/, '');
     if (header && entry.descriptionLines.length > 0) {

@@ -6,6 +6,8 @@ export type SectionKind = keyof typeof headingWords.keywords;
 
 type KeywordTable = Partial<Record<SectionKind, string[]>>;
 
+/** Bounds searches over all headings. A resume has far fewer. */
+export const MAX_HEADING_COUNT = 40;
 const MAX_HEADING_WORD_COUNT = 5;
 const HEADING_SHAPE = /^(?:\d\.? )?\p{L}[\p{L} &/,'+-]{2,50}:?$/u;
 
@@ -21,6 +23,10 @@ const ANY_WORD = `(?:${[
 /** Matches letters with the spaces removed, since letter spacing can hide word boundaries. */
 const STANDARD_HEADING = new RegExp(`^${MODIFIER}{0,3}(?:${KEYWORDS.join('|')})${ANY_WORD}{0,4}$`);
 
+/** Capitals make up for an unknown modifier: "HOSPITALITY EXPERIENCE". */
+const CAPITALIZED_HEADING =
+  /^(?:[A-Z&]+ ){1,3}(?:EXPERIENCE|PROFILE|SUMMARY|COMPETENCIES|EXPERTISE|PROJECTS):?$/;
+
 function extractLetters(text: string): string {
   return text.toLowerCase().replace(/\P{L}/gu, '');
 }
@@ -34,7 +40,10 @@ function findKind(
 
 /** Whether the wording of `text` is enough to make it a section heading. */
 export function isStandardHeading(text: string): boolean {
-  return HEADING_SHAPE.test(text) && STANDARD_HEADING.test(extractLetters(text));
+  return (
+    HEADING_SHAPE.test(text) &&
+    (STANDARD_HEADING.test(extractLetters(text)) || CAPITALIZED_HEADING.test(text))
+  );
 }
 
 /** Whether `text` is short and plain enough to be a heading, given a heading's formatting. */

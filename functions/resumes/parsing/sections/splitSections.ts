@@ -1,8 +1,15 @@
 import type { Paragraph } from '../documents/types';
-import { isJobTitle } from '../entries/phrases';
+import { isJobTitle, splitPhrases } from '../entries/phrases';
 import { containsDate } from '../text/dates';
+import { isProse } from '../text/sentences';
 import { isUpperCase, splitLabel } from '../text/words';
-import { getSectionKind, hasHeadingShape, isStandardHeading, type SectionKind } from './headings';
+import {
+  getSectionKind,
+  hasHeadingShape,
+  isStandardHeading,
+  MAX_HEADING_COUNT,
+  type SectionKind,
+} from './headings';
 
 export interface Section {
   kind: SectionKind;
@@ -11,10 +18,11 @@ export interface Section {
 }
 
 const ENTRY_SECTION_KINDS: SectionKind[] = ['experience', 'projects', 'education'];
+const VAGUE_SECTION_KINDS: SectionKind[] = ['other', 'skills', 'ignored'];
 /** Headings that also occur inside one job, as in "Key achievements". */
 const SUBHEADING_KINDS: SectionKind[] = ['achievements', 'projects', 'summary'];
-/** A style is reserved for headings when at least this share of its uses are standard headings. */
-const MIN_STANDARD_HEADING_SHARE = 0.4;
+/** A style is reserved for headings when at least this share of its uses name a section. */
+const MIN_HEADING_SHARE = 0.4;
 
 const MAX_HEADER_LINE_COUNT = 3;
 const ACRONYM = /^\p{Lu}{1,5}$/u;
@@ -43,18 +51,24 @@ function createCandidate(paragraph: Paragraph): Candidate {
   };
 }
 
-/** Returns the styles of the experience and education headings, or else of all standard headings. */
+function namesSection({ heading }: Candidate): boolean {
+  return hasHeadingShape(heading) && getSectionKind(heading) !== 'other';
+}
+
+/** Returns the styles of the most reliable headings that the resume has. */
 function findHeadingStyles(candidates: Candidate[]): Set<string> {
   const standard = candidates.filter(candidate => candidate.isStandard);
   const main = standard.filter(({ heading }) =>
     ['experience', 'education'].includes(getSectionKind(heading)),
   );
-  return new Set((main.length > 0 ? main : standard).map(candidate => candidate.style));
+  const headings =
+    [main, standard].find(group => group.length > 0) ?? candidates.filter(namesSection);
+  return new Set(headings.slice(0, MAX_HEADING_COUNT).map(candidate => candidate.style));
 }
 
 function isReservedStyle(style: string, candidates: Candidate[]): boolean {
   const uses = candidates.filter(candidate => candidate.style === style);
-  return uses.filter(use => use.isStandard).length >= uses.length * MIN_STANDARD_HEADING_SHARE;
+  return uses.filter(namesSection).length >= uses.length * MIN_HEADING_SHARE;
 }
 
 /** Whether a standard heading in a minor style is only a label within the `current` section. */
@@ -97,6 +111,17 @@ function isCustomHeading(
   return getSectionKind(heading) !== 'other' || !couldBeContent;
 }
 
+/** Whether a section with a vague heading, such as "Career Summary", lists dated job titles. */
+function holdsUnannouncedJobs({ kind, heading, paragraphs }: Section): boolean {
+  const isVague =
+    kind === 'summary' ||
+    (VAGUE_SECTION_KINDS.includes(kind) && heading !== '' && !isStandardHeading(heading));
+  const lines = isVague ? paragraphs.map(({ text }) => text).filter(text => !isProse(text)) : [];
+  return (
+    lines.some(containsDate) && lines.flatMap(splitPhrases).some(({ text }) => isJobTitle(text))
+  );
+}
+
 /** Groups `paragraphs` under their section headings. */
 export function splitSections(paragraphs: Paragraph[]): Section[] {
   const candidates = paragraphs.map(createCandidate);
@@ -127,5 +152,7 @@ export function splitSections(paragraphs: Paragraph[]): Section[] {
       current.paragraphs.push(paragraph);
     }
   }
-  return sections.filter(section => section.paragraphs.length > 0);
+  return sections
+    .filter(section => section.paragraphs.length > 0)
+    .map(section => (holdsUnannouncedJobs(section) ? { ...section, kind: 'experience' } : section));
 }

@@ -4,7 +4,7 @@ import type { WithEvidence } from '../entries/types';
 import { type Education, MAX_SKILL_COUNT, type Role, type Skill } from '../resumeDetails';
 import type { Section } from '../sections/splitSections';
 import { isProse } from '../text/sentences';
-import { splitLabel } from '../text/words';
+import { isUpperCase, splitLabel } from '../text/words';
 import { extractListedSkills, IGNORED_LABEL } from './extractListedSkills';
 import { findMentions } from './findMentions';
 import { createKey } from './tokens';
@@ -12,6 +12,8 @@ import { findTerm, PROSE_TERMS, type Term, TITLE_TERMS } from './vocabulary';
 
 /** An entry in a skills list counts for as much as this many mentions in sentences. */
 const LISTED_SKILL_WEIGHT = 2;
+
+const MAX_LISTED_TERM_COUNT = 200;
 
 export interface SkillIndex {
   /** Ordered by prominence. */
@@ -67,6 +69,28 @@ function rankTerms(listedTerms: Term[], mentionedTerms: Term[]): Term[] {
     .map(({ term }) => term);
 }
 
+/** A list capitalizes every item, so a sentence shows better whether one is a common noun. */
+function adoptLowerCase(term: Term, proseLines: string[]): Term {
+  const name = term.skill.name.toLowerCase();
+  const isCommonNoun =
+    term.skill.kind === 'unclassified' &&
+    !isUpperCase(term.skill.name) &&
+    proseLines.some(line => line.includes(` ${name}`));
+  return isCommonNoun ? { ...term, skill: { ...term.skill, name }, needsContext: false } : term;
+}
+
+/** Adds `listedTerms` to the vocabulary. Once listed, only "C", "R" and "Go" still need context. */
+function createSearchTerms(listedTerms: Term[]): Map<string, Term> {
+  const searchTerms = new Map(PROSE_TERMS);
+  for (const term of listedTerms) {
+    searchTerms.set(createKey(term.skill.name), {
+      ...term,
+      needsContext: term.needsContext && term.skill.name.length <= 2,
+    });
+  }
+  return searchTerms;
+}
+
 /** Collects the skills that `sections` list or mention. */
 export function createSkillIndex(
   sections: Section[],
@@ -77,13 +101,12 @@ export function createSkillIndex(
     ...roles.map(role => role.employer),
     ...education.map(entry => entry.institution),
   ].filter(name => name !== null);
-  const listedTerms = extractListedSkills(sections).filter(
-    ({ skill }) => !hasContactDetails(skill.name),
-  );
-  const searchTerms = new Map([
-    ...listedTerms.map(term => [createKey(term.skill.name), term] as const),
-    ...PROSE_TERMS,
-  ]);
+  const proseLines = getProseLines(sections);
+  const listedTerms = extractListedSkills(sections)
+    .filter(({ skill }) => !hasContactDetails(skill.name))
+    .slice(0, MAX_LISTED_TERM_COUNT)
+    .map(term => adoptLowerCase(term, proseLines));
+  const searchTerms = createSearchTerms(listedTerms);
   const findMentionedTerms = (lines: string[]): Term[] =>
     lines.flatMap(line => findMentions(removeNames(line, organizationNames), searchTerms));
   // A job that mentions no skill still shows the one that its title stands for.
@@ -92,7 +115,7 @@ export function createSkillIndex(
       ? []
       : lines.filter(isJobTitle).flatMap(title => findMentions(title, TITLE_TERMS));
   const terms = rankTerms(listedTerms, [
-    ...findMentionedTerms(getProseLines(sections)),
+    ...findMentionedTerms(proseLines),
     ...roles.flatMap(role => findTitleTerms(role.evidenceLines)),
   ]).slice(0, MAX_SKILL_COUNT);
 

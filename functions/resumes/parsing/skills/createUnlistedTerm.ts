@@ -1,6 +1,7 @@
 import { isLocation } from '../entries/phrases';
 import { MAX_NAME_LENGTH, type SkillKind } from '../resumeDetails';
 import { isStandardHeading } from '../sections/headings';
+import { startsWithVerb } from '../text/sentences';
 import {
   isDictionaryWord,
   isLetterSpaced,
@@ -15,13 +16,15 @@ import { createKey } from './tokens';
 import { hasProperName, PROSE_TERMS, type Term } from './vocabulary';
 
 const MAX_WORD_COUNT = 5;
+/** "Guided reading" is a skill. A longer item that starts with a verb is a statement. */
+const MAX_PARTICIPLE_PHRASE_WORD_COUNT = 3;
 const SKILL_SHAPE = /^(?:\p{L}|\d+[ -]?\p{L})[\p{L}\d &/+#.,'-]+$/u;
 const CLAUSE_WORD =
   /\b(?:i|my|am|is|are|have|has|can|who|that|well|others|able|willing|eager|good|per|wpm|years?|months?|licen[cs]e|available|request)\b/i;
 const ADJECTIVE_OR_PERSON =
-  /(?:ed|ive|ous|ful|able|ible|ly|istic|astic|etic|driven|learner|worker|thinker|attitude|mindset|ethic|personality|manner|humou?r)$/i;
+  /(?:ed|ive|ous|ful|able|ible|ly|istic|astic|etic|driven|learner|worker|thinker|attitude|mindset|ethic|personality|manner|nature|approach|outlook|humou?r)$/i;
 const ACTIVITY_SUFFIX =
-  /(?:ing|[st]ions?|ments?|[ae]nce|sis|ics|ogy|phy|ery|try|ity|ship|apy|opy|ures?)$/i;
+  /(?:ing|[st]ions?|ments?|[ae]nce|sis|ics|ogy|phy|ery|try|ity|ship|apy|opy|ures?|sia)$/i;
 const PRODUCT_KINDS: SkillKind[] = ['programmingLanguage', 'technology', 'tool'];
 
 /** The last words of the vocabulary's common nouns: "care", "design", "control". */
@@ -53,6 +56,7 @@ function isPlausibleSkill(text: string): boolean {
     !CLAUSE_WORD.test(text) &&
     !isLetterSpaced(text) &&
     !isLocation(text) &&
+    !(startsWithVerb(text) && words.length > MAX_PARTICIPLE_PHRASE_WORD_COUNT) &&
     !isStandardHeading(text)
   );
 }

@@ -1,4 +1,5 @@
 import { isProperName, splitPhrases } from '../entries/phrases';
+import { hasHeadingShape } from '../sections/headings';
 import type { Section } from '../sections/splitSections';
 import { splitLabel } from '../text/words';
 import { createTerm } from './createUnlistedTerm';
@@ -9,7 +10,7 @@ import { findTerm, type Term } from './vocabulary';
 const SKILL_LABEL =
   /\b(?:skills|technologies|tech|stack|tools|software|environment|languages?|competencies|certifications)\b/i;
 export const IGNORED_LABEL =
-  /^(?:(?:personal|other|marital|full|date of|place of|hobbies (?:and|&)) )?(?:interests?|hobbies|activities|references?|address|e-?mail|phone|name|nationality|citizenship|birth|status|gender|location|availability|website|portfolio|linkedin|github)$/i;
+  /^(?:(?:personal|other|marital|full|date of|place of|hobbies (?:and|&)) )?(?:interests?|hobbies|activities|references?|address|e-?mail|phone|name|nationality|citizenship|birth|status|gender|driving licen[cs]e|location|availability|website|portfolio|linkedin|github)$/i;
 /** A list of short items that ends a sentence: "Trained in EMDR, DBT and play therapy." */
 const INTRODUCED_LIST =
   /\b(?:trained|proficient|skilled|expert|expertise|speciali[sz]ing) in ((?:(?:[\w+#/-]+ ){0,2}[\w+#/-]+, ){1,8}(?:[\w+#/-]+ ){0,3}and(?: [\w+#/-]+){1,3})(?:\.|$)/gi;
@@ -45,23 +46,36 @@ function convertTabToLabel(text: string): string {
   return text.replace(/^([^\t,:•|]+)\t(?=[^\t]*[,•|][^\t]*$)/, '$1: ');
 }
 
+function isCustomSection({ kind, heading }: Section): boolean {
+  return kind === 'other' && heading !== '';
+}
+
+/** Whether `line` lists skills under an unknown heading, or as keywords below a summary. */
+function isUnlabeledList(line: string, section: Section): boolean {
+  const isKeywordRow = ['summary', 'other'].includes(section.kind) && /[•|]/.test(line);
+  return (isCustomSection(section) || isKeywordRow) && isSkillList(line);
+}
+
 function extractSectionSkills(section: Section): Term[] {
+  const lines = section.paragraphs.map(({ text }) => text);
+  const isSkillSection =
+    section.kind === 'skills' ||
+    (isCustomSection(section) && lines.every(hasHeadingShape) && isSkillList(lines.join('\t')));
   let groupTitle = section.heading;
   return section.paragraphs.flatMap((paragraph, index) => {
     const text = convertTabToLabel(paragraph.text);
     const { label } = splitLabel(text);
-    if (section.kind === 'skills' && isGroupTitle(section, index)) {
-      groupTitle = text;
+    if (section.kind === 'skills' && (text.endsWith(':') || isGroupTitle(section, index))) {
+      groupTitle = label || text;
       return [];
     }
     if (IGNORED_LABEL.test(label || groupTitle)) {
       return [];
     }
-    const isCustomSection = section.kind === 'other' && section.heading !== '';
     if (
-      section.kind === 'skills' ||
+      isSkillSection ||
       SKILL_LABEL.test(splitLabel(paragraph.text).label) ||
-      (isCustomSection && isSkillList(text))
+      isUnlabeledList(text, section)
     ) {
       return parseSkillList(text, groupTitle);
     }

@@ -1,8 +1,15 @@
 import { matchesContactPattern } from '../contactDetails';
 import type { SkillKind } from '../resumeDetails';
 import { removeDates } from '../text/dates';
-import { startsWithVerb } from '../text/sentences';
-import { isDictionaryWord, splitLabel, splitWords, trimPunctuation } from '../text/words';
+import { splitSentences, startsWithVerb } from '../text/sentences';
+import {
+  extractParentheses,
+  isDictionaryWord,
+  removeParentheses,
+  splitLabel,
+  splitWords,
+  trimPunctuation,
+} from '../text/words';
 import { createUnlistedTerm } from './createUnlistedTerm';
 import { findMentions, matchTerms } from './findMentions';
 import { applySpelling, findTerm, hasProperName, LIST_TERMS, type Term } from './vocabulary';
@@ -10,10 +17,10 @@ import { applySpelling, findTerm, hasProperName, LIST_TERMS, type Term } from '.
 /** A part with more words than this makes its line a sentence and not a list. */
 const MAX_ITEM_WORD_COUNT = 7;
 const MIN_KNOWN_ITEM_COUNT = 2;
-const MIN_KNOWN_ITEM_SHARE = 0.3;
+const MIN_KNOWN_ITEM_SHARE = 0.25;
 const ITEM_SEPARATOR = /[,;:|•\t]| [-–—/] |\.(?: |$)/;
 const CONJUNCTION = / (?:and|or|&|\+) |\//i;
-const PARENTHESES = /\(([^()]*)\)/g;
+
 /** One skill that contains commas: "Health, Safety, and Hygiene Compliance". */
 const COMPOUND_ITEM = /^(\w+), (\w+),? (?:and|&) \w+ \w+$/;
 const LEVEL = 'advanced|basic|beginner|intermediate|expert|proficient|fluent|native|conversational';
@@ -79,7 +86,8 @@ function parseItem(
   const areSeparate =
     partTerms.every(Boolean) ||
     partTerms.some(term => term && (hasProperName(term) || term.skill.kind === 'softSkill')) ||
-    parts.every(part => part.includes(' '));
+    parts.every(part => part.includes(' ')) ||
+    parts.every(part => /^\S{3,}$/.test(part) && !isDictionaryWord(part));
   if (parts.length > 1 && areSeparate && !text.includes(',')) {
     return parts.flatMap(part => parseItem(part, labelKind, allowsUnlisted));
   }
@@ -90,9 +98,10 @@ function parseItem(
   // "Product knowledge" means nothing without its last word.
   const isFragment =
     /^\S+ (?:expertise|knowledge|experience|skills?)$/i.test(item) && isDictionaryWord(text);
-  const unlistedTerm = allowsUnlisted
-    ? createUnlistedTerm(isFragment ? item.toLowerCase() : text, labelKind)
-    : undefined;
+  const unlistedTerm =
+    allowsUnlisted && !/\b(?:ability|able) to /i.test(item)
+      ? createUnlistedTerm(isFragment ? item.toLowerCase() : text, labelKind)
+      : undefined;
   return unlistedTerm ? [unlistedTerm] : findMentions(item);
 }
 
@@ -104,13 +113,14 @@ function splitItems(text: string): string[] {
 }
 
 function parseCell(cell: string, labelKind: SkillKind | undefined): Term[] {
-  const items = splitItems(cell.replace(PARENTHESES, ' ').replace(/ +/g, ' '));
+  const [firstSentence = '', ...otherSentences] = splitSentences(removeParentheses(cell));
+  const items = splitItems(firstSentence);
   const isSentence =
     /\b(?:I|my)\b/.test(cell) ||
     items.some(item => splitWords(removeQualifiers(item)).length > MAX_ITEM_WORD_COUNT) ||
-    (startsWithVerb(cell) && cell.endsWith('.'));
-  // Parentheses hold levels and remarks as often as skills, so only known terms count there.
-  const remarks = [...cell.matchAll(PARENTHESES)].flatMap(([, remark = '']) => splitItems(remark));
+    (cell.endsWith('.') && startsWithVerb(cell));
+  // Parentheses and later sentences often hold levels or hobbies, so only known terms count there.
+  const remarks = [...extractParentheses(cell), ...otherSentences].flatMap(splitItems);
   return [
     ...items.flatMap(item => parseItem(item, labelKind, !isSentence)),
     ...remarks.flatMap(item => parseItem(item, labelKind, false)),

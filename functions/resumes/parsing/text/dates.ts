@@ -3,7 +3,7 @@ const MONTH =
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?|spring|summers?|fall|autumn|winter)\\.?';
 /** Templates write a year as 20XX. */
 const YEAR = '(?:19|20)(?:\\d\\d|xx)';
-const DATE = `(?:(?:\\d\\d? )?${MONTH},? ?(?:${YEAR}|'?\\d\\d)|(?:\\d\\d?[/.-]){0,2}${YEAR}|\\d\\d/\\d\\d)`;
+const DATE = `(?:(?:\\d\\d? )?${MONTH},? ?(?:${YEAR}|'?\\d\\d)|(?:\\d\\d?[/.-]){0,2}${YEAR}(?:[-/.](?:0\\d|1[0-2])\\b(?![/.]))?|\\d\\d/\\d\\d)`;
 const RANGE_SEPARATOR = '\\s?(?:[-–—]{1,2}|to|until|till)\\s?';
 const ONGOING = '(?:present|current(?:ly)?|now|ongoing|today|date)';
 const DURATION = '(?:\\d\\d? (?:year|yr|month|mo)s? ?){1,2}';

@@ -2,6 +2,7 @@ import model from 'wink-eng-lite-web-model';
 import winkNlp, { type Document } from 'wink-nlp';
 
 const MINOR_WORDS = new Set('a an and as at by de du for in la of on or the to with'.split(' '));
+const PARENTHESES = / ?\(([^()]*)\)/g;
 const MAX_ACRONYM_LENGTH = 4;
 /** Short words that are not acronyms when a name is set in capitals. */
 const SHORT_WORDS =
@@ -9,7 +10,7 @@ const SHORT_WORDS =
 const MIN_LETTER_SPACED_LENGTH = 3;
 const MAX_LETTER_SPACED_LENGTH = 100;
 const MIN_SINGLE_LETTER_SHARE = 0.6;
-const TECHNICAL_SUFFIX = /.{4}(?:ic|al|ous|ing|tions?|omy|ary)$/;
+const COMMON_AFFIX = /.{4}(?:ic|al|ous|ing|tions?|ment|omy|ary)$|^(?:Pre|Non|Multi|Anti)$/;
 const MIN_COMPOUND_PART_LENGTH = 4;
 
 let emptyDocument: Document | undefined;
@@ -27,7 +28,7 @@ export function isOrdinaryWord(word: string): boolean {
       part => part.length >= MIN_COMPOUND_PART_LENGTH && isDictionaryWord(part),
     ),
   );
-  return isDictionaryWord(word) || isCompound || TECHNICAL_SUFFIX.test(word);
+  return isDictionaryWord(word) || isCompound || COMMON_AFFIX.test(word);
 }
 
 export function splitWords(text: string): string[] {
@@ -82,10 +83,14 @@ export function normalizeCapitals(text: string): string {
     return text;
   }
   return text.replace(/[\p{L}']+/gu, (word, offset: number) => {
+    const lowerCase = word.toLowerCase();
+    if (word === 'COM' && text.charAt(offset - 1) === '.') {
+      return lowerCase;
+    }
     if (isAcronym(word)) {
       return word;
     }
-    const lowerCase = word.toLowerCase();
+
     return offset > 0 && word.length > 1 && isMinorWord(word)
       ? lowerCase
       : capitalizeFirstLetter(lowerCase);
@@ -100,7 +105,11 @@ export function splitLabel(text: string): { label: string; content: string } {
 }
 
 export function removeParentheses(text: string): string {
-  return text.replace(/ ?\([^()]*\)/g, '');
+  return text.replace(PARENTHESES, '');
+}
+
+export function extractParentheses(text: string): string[] {
+  return Array.from(text.matchAll(PARENTHESES), ([, content = '']) => content);
 }
 
 /** Removes separators from both ends of `text`. */
