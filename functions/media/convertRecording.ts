@@ -50,9 +50,12 @@ export async function convertRecording(
     ...['-vf', `${getPictureFilters(video, MAX_POSTER_SIDE_PIXELS)},scale=out_color_matrix=bt601`],
     ...['-f', 'mjpeg', `file:${posterPath}`],
   ];
-  await runMediaTool(
-    context.ffmpegPath,
-    [...getInputArguments(path), ...videoArguments, ...posterArguments],
-    context.signal,
-  );
+  // With both outputs in one command, ffmpeg 5.1 decodes every frame of a copied stream.
+  for (const outputArguments of [posterArguments, videoArguments]) {
+    await runMediaTool(
+      context.ffmpegPath,
+      [...getInputArguments(path), ...outputArguments],
+      context.signal,
+    );
+  }
 }
