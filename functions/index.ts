@@ -1,3 +1,4 @@
+import { readdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { setGlobalOptions } from 'firebase-functions/options';
@@ -20,8 +21,10 @@ async function loadRecordingPipeline(): Promise<RecordingPipeline> {
     ffmpegPath: path.join(__dirname, PACKED_PATHS.ffmpeg),
     ffprobePath: path.join(__dirname, PACKED_PATHS.ffprobe),
   };
+  const modelParentDirectory = path.join(__dirname, PACKED_PATHS.speechModelParent);
+  const [modelName = ''] = await readdir(modelParentDirectory);
   const analyzer = createAnalyzer({
-    speechModelDirectory: path.join(__dirname, PACKED_PATHS.speechModel),
+    speechModelDirectory: path.join(modelParentDirectory, modelName),
     workerDirectory: path.join(__dirname, PACKED_PATHS.workers),
     mediaTools,
   });

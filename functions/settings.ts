@@ -38,7 +38,8 @@ export const secretSettingsSchema = z.object({
 /** Where the build puts the files that the analysis opens, relative to the bundle's directory. */
 export const PACKED_PATHS = {
   workers: 'workers',
-  speechModel: 'speech-model',
+  /** Contains only the model's directory, whose name `Feedback.model` reports. */
+  speechModelParent: 'speech-model',
   ffmpeg: 'bin/ffmpeg',
   ffprobe: 'bin/ffprobe',
 };

@@ -4,12 +4,10 @@ import type { BuildOptions } from 'esbuild';
 
 import { PROJECT_ROOT } from '../projectRoot';
 
-/** The package.json fields that the Firebase CLI reads. `engines` selects the `nodejs22` runtime. */
 export const BASE_PACKAGE_MANIFEST = {
   name: 'rehearsa-functions',
   private: true,
   main: 'index.js',
-  engines: { node: '22' },
 };
 
 /**

@@ -29,22 +29,26 @@ function pickEntries(record: object, keys: string[]): object {
   return Object.fromEntries(Object.entries(record).filter(([key]) => keys.includes(key)));
 }
 
-/** Writes a package.json for `packageNames`, and a lock file with the checkout's versions. */
-export async function writePackageFiles(
-  outputDirectory: string,
-  packageNames: string[],
-): Promise<void> {
+export function createPackageManifest(packageNames: string[]): object {
   const undeclaredName = packageNames.find(name => !(name in rootManifest.dependencies));
   if (undeclaredName) {
     throw new Error(
       `The functions load ${undeclaredName}, which is not in package.json "dependencies".`,
     );
   }
-  const manifest = {
+  return {
     ...BASE_PACKAGE_MANIFEST,
     dependencies: pickEntries(rootManifest.dependencies, packageNames),
     overrides: pickEntries(rootManifest.overrides, packageNames),
   };
+}
+
+/** Writes a package.json for `packageNames`, and a lock file with the checkout's versions. */
+export async function writePackageFiles(
+  outputDirectory: string,
+  packageNames: string[],
+): Promise<void> {
+  const manifest = createPackageManifest(packageNames);
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
 
   // npm removes the other packages from the copied lock file and keeps the remaining versions.
@@ -54,7 +58,14 @@ export async function writePackageFiles(
   );
   await promisify(execFile)(
     'npm',
-    ['install', '--package-lock-only', '--offline', '--no-audit', '--no-update-notifier'],
+    [
+      'install',
+      '--package-lock-only',
+      '--offline',
+      '--no-audit',
+      '--no-update-notifier',
+      '--loglevel=error',
+    ],
     { cwd: outputDirectory },
   );
 }

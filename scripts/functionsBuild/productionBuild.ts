@@ -1,4 +1,4 @@
-import { chmod, cp, rm } from 'node:fs/promises';
+import { chmod, copyFile, mkdir, readdir, rm, stat } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build, type Metafile } from 'esbuild';
@@ -11,6 +11,7 @@ import { getBundleOptions } from './bundle';
 import { listImportedPackages, writePackageFiles } from './packageFiles';
 import type { BuildSettings } from './settings';
 
+const READABLE_MODE = 0o644;
 const EXECUTABLE_MODE = 0o755;
 
 export function assertNoDevInputs(metafile: Metafile): void {
@@ -20,21 +21,33 @@ export function assertNoDevInputs(metafile: Metafile): void {
   }
 }
 
-async function packFiles(settings: BuildSettings, outputDirectory: string): Promise<void> {
-  const sourcePaths = {
-    [PACKED_PATHS.speechModel]: settings.SPEECH_MODEL_DIRECTORY,
-    [PACKED_PATHS.ffmpeg]: settings.FFMPEG_PATH,
-    [PACKED_PATHS.ffprobe]: settings.FFPROBE_PATH,
-  };
-  for (const [packedPath, sourcePath] of Object.entries(sourcePaths)) {
-    await cp(sourcePath, path.join(outputDirectory, packedPath), {
-      recursive: true,
-      dereference: true,
-    });
+/** Sets `fileMode` instead of copying it, because the Firebase CLI deploys each file with its mode. */
+async function copyWithMode(
+  sourcePath: string,
+  targetPath: string,
+  fileMode: number,
+): Promise<void> {
+  if ((await stat(sourcePath)).isDirectory()) {
+    for (const name of await readdir(sourcePath)) {
+      await copyWithMode(path.join(sourcePath, name), path.join(targetPath, name), fileMode);
+    }
+    return;
   }
-  // The Firebase CLI archives each file with its mode, and a downloaded file is not executable.
-  for (const packedPath of [PACKED_PATHS.ffmpeg, PACKED_PATHS.ffprobe]) {
-    await chmod(path.join(outputDirectory, packedPath), EXECUTABLE_MODE);
+  await mkdir(path.dirname(targetPath), { recursive: true });
+  await copyFile(sourcePath, targetPath);
+  await chmod(targetPath, fileMode);
+}
+
+async function packFiles(settings: BuildSettings, outputDirectory: string): Promise<void> {
+  const modelName = path.basename(path.resolve(settings.SPEECH_MODEL_DIRECTORY));
+  const packedModelPath = path.join(PACKED_PATHS.speechModelParent, modelName);
+  const files = [
+    [settings.SPEECH_MODEL_DIRECTORY, packedModelPath, READABLE_MODE],
+    [settings.FFMPEG_PATH, PACKED_PATHS.ffmpeg, EXECUTABLE_MODE],
+    [settings.FFPROBE_PATH, PACKED_PATHS.ffprobe, EXECUTABLE_MODE],
+  ] as const;
+  for (const [sourcePath, packedPath, fileMode] of files) {
+    await copyWithMode(sourcePath, path.join(outputDirectory, packedPath), fileMode);
   }
 }
 
