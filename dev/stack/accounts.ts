@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
@@ -27,7 +29,7 @@ export const TEST_LOGIN: Login = {
 export function connectAdminSdk(stack: BackendStack): AdminSdk {
   // The Admin SDK takes the emulators' addresses only from the environment.
   Object.assign(process.env, stack.environment);
-  const app = initializeApp({ projectId: DEV_PROJECT_ID });
+  const app = initializeApp({ projectId: DEV_PROJECT_ID }, randomUUID());
   registerService(() => deleteApp(app));
   return { auth: getAuth(app), firestore: getFirestore(app) };
 }

@@ -31,7 +31,7 @@ async function writeJsonFile(filePath: string, content: object): Promise<void> {
 function createEmulatorConfig({ host, ports, functionsDirectory }: EmulatorOptions): object {
   return {
     firestore: { rules: path.join(PROJECT_ROOT, firebaseConfig.firestore.rules) },
-    functions: { source: path.basename(functionsDirectory) },
+    functions: { ...firebaseConfig.functions, source: path.basename(functionsDirectory) },
     emulators: {
       auth: { host, port: ports.auth },
       firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebSocket },
