@@ -1,4 +1,10 @@
-import { hasOrganizationWord, isJobTitle, isLocation, splitPhrases } from './entries/phrases';
+import {
+  hasOrganizationWord,
+  isJobTitle,
+  isLocation,
+  isTitleModifier,
+  splitPhrases,
+} from './entries/phrases';
 import type { Section } from './sections/splitSections';
 import { findTerm } from './skills/vocabulary';
 import { containsDate } from './text/dates';
@@ -7,7 +13,8 @@ import { splitLabel, splitWords } from './text/words';
 
 /** The candidate's name is among this many leading paragraphs of a column or contact section. */
 const NAME_PARAGRAPH_COUNT = 3;
-const PERSON_NAME = /^\p{Lu}[\p{L}'.-]*(?: (?:\p{Ll}{2,3} )?\p{Lu}[\p{L}'.-]*){1,3}$/u;
+const PERSON_NAME =
+  /^\p{Lu}[\p{L}'.-]*(?: (?:(?:al|bin|da|de|del|der|di|la|le|van|von) ){0,2}\p{Lu}[\p{L}'.-]*){1,3}$/u;
 const SINGLE_NAME = /^\p{Lu}[\p{L}'-]+$/u;
 const DOCUMENT_TITLE = /\b(?:r[eé]sum[eé]|curriculum vitae|cv)(?!\p{L})/iu;
 
@@ -34,6 +41,7 @@ function isPersonName(text: string): boolean {
     !DOCUMENT_TITLE.test(text) &&
     !hasOrganizationWord(text) &&
     !isLocation(text) &&
+    !splitWords(text).some(isTitleModifier) &&
     !findTerm(text)
   );
 }

@@ -6,6 +6,7 @@ import { readDocument } from './documents/readDocument';
 import { extractDetails } from './extractDetails';
 import type { ResumeDetails, Skill } from './resumeDetails';
 import { ResumeParseError } from './ResumeParseError';
+import { isStandardHeading } from './sections/headings';
 import { capitalizeFirstLetter, splitWords } from './text/words';
 
 /** A scanned page can carry a few words of real text, such as the scanner's watermark. */
@@ -25,10 +26,13 @@ async function readDetails(bytes: Uint8Array): Promise<ResumeDetails> {
     throw new ResumeParseError('tooLarge');
   }
   const paragraphs = await readDocument(bytes);
+  const distinctWords = new Set(paragraphs.flatMap(({ text }) => splitWords(text)));
+  if (distinctWords.size < MIN_WORD_COUNT && ![...distinctWords].some(isStandardHeading)) {
+    throw new ResumeParseError('noText');
+  }
   const details = extractDetails(paragraphs);
   if (details.skills.length === 0) {
-    const distinctWords = new Set(paragraphs.flatMap(({ text }) => splitWords(text)));
-    throw new ResumeParseError(distinctWords.size < MIN_WORD_COUNT ? 'noText' : 'noSkills');
+    throw new ResumeParseError('noSkills');
   }
   return details;
 }

@@ -8,6 +8,7 @@ import {
   questionSchema,
 } from '@/domain/question';
 
+import { namesPerson } from '../parsing/entries/phrases';
 import type { Achievement, ResumeDetails, Role, Skill } from '../parsing/resumeDetails';
 import { formatJobTitle, formatOrganization } from '../parsing/text/grammar';
 import { isMinorWord, splitWords } from '../parsing/text/words';
@@ -49,7 +50,7 @@ function extractStems(text: string): string[] {
     .map(word => word.slice(0, STEM_LENGTH));
 }
 
-/** Omits the title where it is too long, or echoes the skill: "accounting as an Accountant". */
+/** Omits the title where it would read badly, as in "accounting as an Accountant". */
 function formatRole({ title, employer }: Role, skill: Skill): string {
   const titlePhrase = title ? `as ${formatJobTitle(title)}` : '';
   if (!employer) {
@@ -60,7 +61,8 @@ function formatRole({ title, employer }: Role, skill: Skill): string {
   const echoesSkill = extractStems(title ?? '').some(stem =>
     extractStems(skill.name).includes(stem),
   );
-  return echoesSkill || fullPhrase.length > MAX_ROLE_PHRASE_LENGTH || title === 'Member'
+  const isOccupation = namesPerson(title ?? '') && title !== 'Member';
+  return echoesSkill || !isOccupation || fullPhrase.length > MAX_ROLE_PHRASE_LENGTH
     ? employerPhrase
     : fullPhrase;
 }

@@ -13,6 +13,7 @@ import type { ContextType } from './questionTemplates';
 export type { QuestionDraft };
 
 const EXPERIENCE_TYPES: ContextType[] = ['role', 'achievement', 'project'];
+/** Applies to the first batch. */
 const MIN_EXPERIENCE_QUESTION_COUNT = 4;
 
 /** The context that each position of a batch prefers. `undefined` prefers a skill on its own. */
@@ -42,10 +43,10 @@ const REPETITION_COSTS = {
 };
 /** Quoting one achievement twice is more noticeable than naming one job twice. */
 const ACHIEVEMENT_REPETITION_COST = 60;
-/** Interviewers ask about these kinds later than about the skills of the job itself. */
+/** Interviewers ask about these kinds later and less often than about the skills of the job itself. */
 const SKILL_KIND_COSTS: Partial<Record<SkillKind, number>> = {
   softSkill: 3,
-  unclassified: 6,
+  unclassified: 2,
   certification: 6,
   spokenLanguage: 8,
 };
@@ -88,6 +89,7 @@ function rankCandidate(candidate: Candidate): RankedCandidate {
 function markAsked(candidates: RankedCandidate[], asked: RankedCandidate): RankedCandidate[] {
   const costs = {
     ...REPETITION_COSTS,
+    skillKind: SKILL_KIND_COSTS[asked.skill.kind] ?? REPETITION_COSTS.skillKind,
     ...(asked.context?.type === 'achievement' && { context: ACHIEVEMENT_REPETITION_COST }),
   };
   const features = (Object.keys(costs) as Feature[]).filter(feature => asked.features[feature]);
@@ -104,8 +106,12 @@ function namesExperience({ context }: Candidate): boolean {
   return context !== undefined && EXPERIENCE_TYPES.includes(context.type);
 }
 
-function selectNext(candidates: RankedCandidate[], batch: Candidate[]): RankedCandidate {
-  const missingCount = MIN_EXPERIENCE_QUESTION_COUNT - batch.filter(namesExperience).length;
+function selectNext(
+  candidates: RankedCandidate[],
+  batch: Candidate[],
+  minExperienceCount: number,
+): RankedCandidate {
+  const missingCount = minExperienceCount - batch.filter(namesExperience).length;
   const needsExperience =
     missingCount >= QUESTION_BATCH_SIZE - batch.length && candidates.some(namesExperience);
   const getCost = ({ cost, context }: RankedCandidate): number =>
@@ -129,9 +135,10 @@ export function generateQuestionBatch(
     .filter(({ text }) => existingTextSet.has(text))
     .reduce(markAsked, allCandidates);
 
+  const minExperienceCount = existingTexts.length === 0 ? MIN_EXPERIENCE_QUESTION_COUNT : 0;
   const batch: Candidate[] = [];
   while (batch.length < QUESTION_BATCH_SIZE && candidates.length > 0) {
-    const next = selectNext(candidates, batch);
+    const next = selectNext(candidates, batch, minExperienceCount);
     batch.push(next);
     candidates = markAsked(candidates, next);
   }

@@ -11,7 +11,7 @@ function joinRows(blocks: Block[]): Paragraph[] {
   const paragraphs: Paragraph[] = [];
   blocks.forEach(({ text, first }, index) => {
     const paragraph = paragraphs.at(-1);
-    const isSameRow = blocks[index - 1]?.first.baseline === first.baseline;
+    const isSameRow = blocks[index - 1]?.first.rowIndex === first.rowIndex;
     if (
       paragraph &&
       isSameRow &&

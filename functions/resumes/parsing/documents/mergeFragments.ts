@@ -14,6 +14,8 @@ const OVERPRINT_TOLERANCE = 0.1;
 
 /** A run of text on one baseline with no wide gap in it. */
 export interface Cell extends TextBox {
+  /** Equal for cells that are level with each other. */
+  rowIndex: number;
   /** The left edge of the text after a separately drawn bullet. */
   textLeft: number;
   lastFontName: string;
@@ -29,7 +31,7 @@ function groupRows(fragments: TextBox[]): TextBox[][] {
     const row = rows.at(-1);
     const baseline = row?.[0]?.baseline ?? -Infinity;
     if (row && fragment.baseline - baseline < fragment.fontSize * BASELINE_TOLERANCE) {
-      row.push({ ...fragment, baseline });
+      row.push(fragment);
     } else {
       rows.push([fragment]);
     }
@@ -56,10 +58,15 @@ function startsCell(cell: Cell, fragment: TextBox, gap: number): boolean {
   );
 }
 
-function mergeRow(row: TextBox[]): Cell[] {
+function mergeRow(row: TextBox[], rowIndex: number): Cell[] {
   const cells: Cell[] = [];
   for (const fragment of row.filter((box, index) => !isOverprint(box, row[index - 1]))) {
-    const next: Cell = { ...fragment, textLeft: fragment.left, lastFontName: fragment.fontName };
+    const next: Cell = {
+      ...fragment,
+      rowIndex,
+      textLeft: fragment.left,
+      lastFontName: fragment.fontName,
+    };
     const cell = cells.at(-1);
     const gap = cell ? (fragment.left - cell.right) / fragment.fontSize : Infinity;
     if (
@@ -81,7 +88,7 @@ function mergeRow(row: TextBox[]): Cell[] {
   return cells.filter(cell => removeBullet(cell.text));
 }
 
-/** Joins adjacent `fragments` into cells, ordered by row. Cells of one row share a baseline. */
+/** Joins adjacent `fragments` into cells, ordered by row.  */
 export function mergeFragments(fragments: TextBox[]): Cell[] {
   return groupRows(fragments).flatMap(mergeRow);
 }

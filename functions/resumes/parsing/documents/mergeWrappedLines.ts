@@ -51,8 +51,11 @@ function isAligned(upper: Cell, lower: Cell): boolean {
 }
 
 function isBelow(upper: Cell, lower: Cell, maxLineSpacing: number): boolean {
-  const lineSpacing = getLineSpacing(upper, lower);
-  return lineSpacing > 0 && lineSpacing < maxLineSpacing && isAligned(upper, lower);
+  return (
+    lower.rowIndex > upper.rowIndex &&
+    getLineSpacing(upper, lower) < maxLineSpacing &&
+    isAligned(upper, lower)
+  );
 }
 
 function getColumnKey(cell: Cell): string {
@@ -65,7 +68,7 @@ function createRightEdgeFinder(cells: Cell[]): (cell: Cell) => number {
   const columnEdges = new Map<string, number>();
   cells.forEach((cell, index) => {
     const neighbor = cells[index + 1];
-    if (neighbor?.baseline === cell.baseline && neighbor.right < flowRight - neighbor.fontSize) {
+    if (neighbor?.rowIndex === cell.rowIndex && neighbor.right < flowRight - neighbor.fontSize) {
       columnEdges.set(getColumnKey(cell), neighbor.left - GUTTER_WIDTH * neighbor.fontSize);
     }
   });
@@ -149,7 +152,7 @@ function continuesLayout(
     return false;
   }
   const isDatedRow = nearbyCells.some(
-    other => other.baseline === cell.baseline && isDateOnly(other.text),
+    other => other.rowIndex === cell.rowIndex && isDateOnly(other.text),
   );
   return (
     isProse(text) ||

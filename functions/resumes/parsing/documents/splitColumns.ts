@@ -19,12 +19,12 @@ interface Band {
 /** Returns the whole rows around `heading` that leave `gutterX` empty. */
 function findBand(cells: Cell[], heading: Cell, gutterX: number): Band {
   const crossing = cells.filter(cell => cell.left < gutterX && cell.right > gutterX);
-  const top = crossing.findLast(cell => cell.baseline <= heading.baseline)?.baseline ?? -Infinity;
-  const bottom = crossing.find(cell => cell.baseline >= heading.baseline)?.baseline ?? Infinity;
+  const top = crossing.findLast(cell => cell.rowIndex <= heading.rowIndex)?.rowIndex ?? -Infinity;
+  const bottom = crossing.find(cell => cell.rowIndex >= heading.rowIndex)?.rowIndex ?? Infinity;
   return {
     gutterX,
-    startIndex: cells.findLastIndex(cell => cell.baseline <= top) + 1,
-    endIndex: cells.findLastIndex(cell => cell.baseline < bottom) + 1,
+    startIndex: cells.findLastIndex(cell => cell.rowIndex <= top) + 1,
+    endIndex: cells.findLastIndex(cell => cell.rowIndex < bottom) + 1,
   };
 }
 

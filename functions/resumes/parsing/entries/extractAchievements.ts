@@ -4,7 +4,7 @@ import { getVerbForm, splitSentences } from '../text/sentences';
 import { isMinorWord, removeParentheses, splitLabel, splitWords } from '../text/words';
 import type { WithEvidence } from './types';
 
-const MIN_WORD_COUNT = 4;
+const MIN_WORD_COUNT = 3;
 const RESULT = /\d ?(?:%|percent|x\b)|[$£€₹]\d|\bfrom \d.* to \d|\bby \d/i;
 /** A number of things, unlike the numbers in "Year 4 pupils" and "ISO 9001 audits". */
 const COUNT = /(?:^\S+|(?<!\S)\p{Ll}\S*) \d[\d,.]*[kKM]?\+?[ -]\p{L}{3}/u;
@@ -60,7 +60,7 @@ export function extractAchievements(sources: AchievementSource[]): WithEvidence<
   const achievements = new Map<string, WithEvidence<Achievement>>();
   for (const { employer, evidenceLines } of sources) {
     for (const sentence of evidenceLines.flatMap(line =>
-      splitSentences(splitLabel(line).content),
+      splitLabel(line).content.split(' • ').flatMap(splitSentences),
     )) {
       const clause = createClause(sentence);
       if (clause && !achievements.has(clause)) {

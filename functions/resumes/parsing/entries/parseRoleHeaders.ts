@@ -1,7 +1,7 @@
 import type { Role } from '../resumeDetails';
 import { findTerm } from '../skills/vocabulary';
 import { containsDate } from '../text/dates';
-import { extractParentheses, isDictionaryWord, removeParentheses, splitWords } from '../text/words';
+import { isDictionaryWord, splitWords } from '../text/words';
 import {
   hasOrganizationWord,
   isJobTitle,
@@ -10,6 +10,7 @@ import {
   isRegion,
   isRegionCode,
   isTitleModifier,
+  namesPerson,
   type Phrase,
   splitPhrases,
 } from './phrases';
@@ -23,13 +24,13 @@ const DEPARTMENT =
   /\b(?:department|dept|division|team|unit|ward|committee|desk|icu|operations|engineering|finance|platform|payments|growth|infrastructure|emea|apac)$/i;
 const GRADE = /^(?:year|grade|band|level|tier|key stage) \d/i;
 
-const OCCUPATION_SUFFIX = /(?:ist|ian|[eo]r|ant|man|hand)$/i;
-
 /** The strength of the evidence that a phrase names the employer. */
 const EMPLOYER_SCORES = { none: 0, ambiguous: 1, name: 2, parentOrganization: 3, organization: 4 };
 
 interface HeaderPhrase extends Phrase {
   lineIndex: number;
+  /** The phrase is in parentheses. */
+  isRemark: boolean;
   /** The style of the line and the index within it, which repeat from one entry to the next. */
   position: string;
 }
@@ -55,13 +56,13 @@ function isField(text: string): boolean {
 }
 
 function scoreEmployer(
-  { text, previousText, nextText }: Phrase,
+  { text, previousText, nextText, isRemark }: HeaderPhrase,
   title: string | undefined,
 ): number {
   const followsTitle = previousText === title || isJobTitle(previousText);
   const isLeading =
     previousText === '' || followsTitle || isField(previousText) || DEPARTMENT.test(previousText);
-  if (!isName(text) || isField(text)) {
+  if (!isName(text) || isField(text) || isRemark) {
     return EMPLOYER_SCORES.none;
   }
   if (hasOrganizationWord(text)) {
@@ -126,23 +127,17 @@ function findUnlistedTitle(
     candidates.find(({ position }) => titlePositions.has(position)) ??
     candidates.find(
       ({ text }) =>
-        names.length > 1 &&
-        OCCUPATION_SUFFIX.test(text) &&
-        splitWords(text).every(isDictionaryWord),
+        names.length > 1 && namesPerson(text) && splitWords(text).every(isDictionaryWord),
     )
   );
 }
 
-/** Puts remarks such as "(Nights)" last, because the first of equally likely employers wins. */
-function moveParenthesesToEnd(line: string): string {
-  return [removeParentheses(line), ...extractParentheses(line)].join('\t');
-}
-
 function splitHeaderPhrases({ headers }: Entry): HeaderPhrase[] {
   return headers.flatMap(({ text, styleKey }, lineIndex) =>
-    splitPhrases(moveParenthesesToEnd(text)).map((phrase, index) => ({
+    splitPhrases(text).map((phrase, index) => ({
       ...phrase,
       lineIndex,
+      isRemark: text.includes(`(${phrase.text}`),
       position: `${styleKey} ${containsDate(text)} ${index}`,
     })),
   );

@@ -25,6 +25,7 @@ const TITLE_SUFFIX =
   / (?:(?:of|for|to|in|de) .*|(?:(?:level|grade|band|tier) )?(?:\d+|i{1,3}|iv))$/;
 const ABBREVIATION = /\b(?:Inc|Ltd|Co|Corp|\p{Lu})\.$/u;
 const CAPITALIZED_START = /^(?:the |\d\w* )?\S*\p{Lu}/u;
+const OCCUPATION_SUFFIX = /(?:ist|ian|[eo]r|ant|man|hand)$/;
 const SENIORITY = /^(?:senior|junior|trainee|deputy|apprentice) /i;
 const REGIONS = new Set(locations.regions.map(name => name.toLowerCase()));
 const CITIES = new Set(locations.cities.map(name => name.toLowerCase()));
@@ -81,11 +82,20 @@ export function isProperName(text: string): boolean {
   );
 }
 
+function getHeadNoun(title: string): string {
+  return title.toLowerCase().replace(TITLE_SUFFIX, '').split(/[ /-]/).at(-1) ?? '';
+}
+
+/** Whether `title` can denote a person, unlike "Cabin Crew" or "Help Desk". */
+export function namesPerson(title: string): boolean {
+  const headNoun = getHeadNoun(title);
+  return titleWords.nouns.includes(headNoun) || OCCUPATION_SUFFIX.test(headNoun);
+}
+
 export function isJobTitle(text: string): boolean {
-  const headNoun = text.toLowerCase().replace(TITLE_SUFFIX, '').split(/[ /-]/).at(-1) ?? '';
   const hasSeniority =
     SENIORITY.test(text) && !/project|thesis|year/i.test(text) && !hasOrganizationWord(text);
-  return (titleWords.nouns.includes(headNoun) || hasSeniority) && isProperName(text);
+  return (titleWords.nouns.includes(getHeadNoun(text)) || hasSeniority) && isProperName(text);
 }
 
 export function isTitleModifier(word: string): boolean {

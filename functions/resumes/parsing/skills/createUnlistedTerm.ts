@@ -75,7 +75,7 @@ function isCommonNoun(text: string, isListedAsProduct: boolean): boolean {
       HEAD_NOUN_KEYS.has(createKey(lastWord)) ||
       (!isListedAsProduct &&
         (words.length > 1 || lastWord.endsWith('s')) &&
-        words.every(word => isDictionaryWord(word) || word === '&')))
+        words.every(word => isOrdinaryWord(word) || word === '&')))
   );
 }
 
@@ -141,18 +141,18 @@ export function createUnlistedTerm(
   );
 }
 
-/** "Creative problem solving" is a soft skill because it ends in one. */
+/** Classifies a common noun by its last words: "media law" is a subject, "venue sourcing" an activity. */
 function inferNounKind(text: string): SkillKind {
   const head = matchTerms(text).find(({ end }) => end === text.length)?.term.skill.kind;
-  if (head === 'softSkill' || head === 'subject') {
-    return head;
-  }
   if (
+    head === 'subject' ||
     /\b(?:laws?|codes?|regulations?|legislation|trends|principles|theory|standards)$/i.test(text)
   ) {
     return 'subject';
   }
-  return head === 'activity' || / \S+(?:ing|tion|ment|sis)$| (?:care|design|control)$/i.test(text)
+  return head === 'activity' ||
+    head === 'softSkill' ||
+    / \S+(?:ing|tion|ment|sis)$| (?:care|design|control)$/i.test(text)
     ? 'activity'
     : 'unclassified';
 }

@@ -37,7 +37,7 @@ function isGroupTitle({ paragraphs }: Section, index: number): boolean {
   return (
     paragraph.styleKey !== next.styleKey &&
     (next.isBullet || /[,•|\t]/.test(next.text)) &&
-    !findTerm(paragraph.text)
+    (findTerm(paragraph.text)?.isListOnly ?? true)
   );
 }
 

@@ -50,10 +50,13 @@ export function matchTerms(text: string, terms = PROSE_TERMS): Match[] {
 
 /** Whether `written` has the capitals that distinguish a name from a word: "Excel", "SAP". */
 function hasExpectedCase(written: string, { skill, needsContext }: Term): boolean {
-  if (isUpperCase(skill.name)) {
-    return isUpperCase(written) || (!needsContext && /[^A-Z]/.test(skill.name));
+  if (needsContext) {
+    return written === skill.name || written === skill.name.toUpperCase();
   }
-  const isAlsoCommonWord = needsContext || splitWords(written).every(isOrdinaryWord);
+  if (isUpperCase(skill.name)) {
+    return isUpperCase(written) || /[^A-Z]/.test(skill.name);
+  }
+  const isAlsoCommonWord = splitWords(written).every(isOrdinaryWord);
   return (
     !/^\p{Lu}\p{Ll}+(?: |$)/u.test(skill.name) || /^\p{Lu}/u.test(written) || !isAlsoCommonWord
   );

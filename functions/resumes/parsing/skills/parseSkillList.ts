@@ -109,7 +109,9 @@ function splitItems(text: string): string[] {
   const [, first = '', second = ''] = COMPOUND_ITEM.exec(text) ?? [];
   const isCompound =
     first !== '' && [first, second].every(word => !findKnownTerm(word) && isDictionaryWord(word));
-  return (isCompound ? [text] : text.split(ITEM_SEPARATOR)).map(trimPunctuation).filter(Boolean);
+  return (isCompound ? [text] : text.split(ITEM_SEPARATOR))
+    .map(trimPunctuation)
+    .filter(item => item && !matchesContactPattern(item));
 }
 
 function parseCell(cell: string, labelKind: SkillKind | undefined): Term[] {
@@ -147,7 +149,7 @@ export function parseSkillList(line: string, heading = ''): Term[] {
     ...(labelTerm && !labelTerm.isListOnly && !labelKind ? [applySpelling(labelTerm, label)] : []),
     ...removeDates(content)
       .split('\t')
-      .filter(cell => !matchesContactPattern(cell) || cell.includes(','))
+
       .flatMap(cell =>
         splitLabel(cell).label ? parseSkillList(cell) : parseCell(cell, labelKind),
       ),

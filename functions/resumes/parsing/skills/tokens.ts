@@ -6,14 +6,15 @@ const TOKEN =
 const SPELLING_RULES: [RegExp, string][] = [
   [/^&$/, 'and'],
   [/(?<=.{3})ies$/, 'y'],
-  [/(?<=.{3}[^s]|api)s$/, ''],
+  // "Canvas" and "communications" are not the plurals of "Canva" and "communication".
+  [/(?<=.{3}[^s]|api)(?<!canva|communication)s$/, ''],
   [/(?<=.{3}[iy])s(?=ation|e$|ed$|ing$)/, 'z'],
   [/(?<=.{3})our/, 'or'],
   [/lling$/, 'ling'],
   [/mme$/, 'm'],
 ];
 
-export interface Token {
+interface Token {
   key: string;
   start: number;
   end: number;

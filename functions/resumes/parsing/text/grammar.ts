@@ -4,7 +4,7 @@ const NEEDS_DEFINITE_ARTICLE =
 const UNIQUE_OFFICE =
   /^(?:(?:deputy|assistant|acting|vice)[ -])?(?:head|chief|president|chair|treasurer|captain|(?:co-?)?founder|owner|c[efimot]o|s?vp|managing director|director of)\b/i;
 const VOWEL_SOUND =
-  /^(?:[AEFHILMNORSX](?![a-z])|(?![Uu](?:ni|s[ae]|ti|[A-Z])|[Ee]u|[Oo]ne)[AEIOUaeiou]|[Hh]o(?:ur|no)|8|11th)/;
+  /^(?!SOC|SEND|NICU|SCADA)(?:[AEFHILMNORSX](?![a-z])|(?![Uu](?:ni|s[ae]|ti|[A-Z])|[Ee]u|[Oo]ne)[AEIOUaeiou]|[Hh]o(?:ur|no)|8|11th)/;
 
 /** Returns `name` as it follows "at": "the University of Leeds". */
 export function formatOrganization(name: string): string {

@@ -40,5 +40,5 @@ export function isProse(text: string): boolean {
 }
 
 export function splitSentences(text: string): string[] {
-  return text.split(/(?<!\b(?:St|Dr|Mr|Ms|Mrs|No|vs|\p{Lu}))[.!?] (?=\p{Lu})| • /u);
+  return text.split(/(?<!\b(?:St|Dr|Mr|Ms|Mrs|No|vs|\p{Lu}))[.!?] (?=\p{Lu})/u);
 }
