@@ -47,8 +47,11 @@ service cloud.firestore {
         && (value.size() == 0 || value.join(',').split(',') == value);
     }
 
+    // Counts code points, as the schemas in domain/ do. size() counts an emoji twice.
     function isText(value, minLength, maxLength) {
-      return value is string && value.trim().size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.matches('(?s).{0,' + string(maxLength) + '}')
+        && value.trim().matches('(?s).{' + string(minLength) + ',}');
     }
 
     function isNumberInRange(value, minValue, maxValue) {
