@@ -66,6 +66,7 @@ async function scoreRecording(
   return processTemporaryCopy(objectStore, getUploadKey(userId, id), signal, async inputPath => {
     const result = await runPipeline(dependencies, run, { inputPath, question, signal });
     if (result.status === 'failed') {
+      logger.info(`Attempt ${id} has no score: ${result.message ?? result.failureReason}`);
       return result.failureReason;
     }
     // Past the deadline a newer run may have stored its video, which this one must not overwrite.

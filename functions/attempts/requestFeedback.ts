@@ -12,7 +12,7 @@ import { createCallableError } from '../callables/errors';
 import { requireOwnDocument } from '../callables/ownership';
 import { getCollections } from '../database/collections';
 import { getUploadExpiry } from '../mediaAccess/uploadExpiry';
-import { readQuota } from '../rateLimits/rateLimits';
+import { runLimitedTransaction } from '../rateLimits/rateLimits';
 
 /** Starts an analysis run, or returns the current status if a new run cannot change the result. */
 export async function requestFeedback(
@@ -24,7 +24,7 @@ export async function requestFeedback(
   const uploadKey = getUploadKey(userId, attemptId);
   const sizeBytes = await objectStore.getObjectSize(uploadKey);
 
-  return firestore.runTransaction(async transaction => {
+  return runLimitedTransaction(context, async (transaction, readQuota) => {
     const attempt = await requireOwnDocument(userId, attemptSchema, reference, transaction);
     const { status, failureReason } = applyAnalysisDeadline(attempt, clock.now());
     const canRetry = failureReason !== null && isRetryableFailure(failureReason);
@@ -38,7 +38,7 @@ export async function requestFeedback(
       throw createCallableError('fileTooLarge', `${uploadKey} exceeds ${MAX_VIDEO_BYTES} bytes`);
     }
 
-    const quota = await readQuota(context, transaction, 'feedbackRequests', userId);
+    const quota = await readQuota('feedbackRequests', userId);
     quota.consume();
     transaction.update(reference, {
       status: 'uploading',

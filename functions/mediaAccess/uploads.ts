@@ -8,7 +8,7 @@ import type { UserContext } from '../callables/context';
 import { createCallableError } from '../callables/errors';
 import { findOwnDocument, requireOwnDocument } from '../callables/ownership';
 import { getCollections } from '../database/collections';
-import { readQuota } from '../rateLimits/rateLimits';
+import { runLimitedTransaction } from '../rateLimits/rateLimits';
 import { parseMediaKey } from './parseMediaKey';
 import { getUploadExpiry } from './uploadExpiry';
 
@@ -49,8 +49,8 @@ export async function createUploadTarget(
   }
 
   const { attempts, resumes } = getCollections(firestore);
-  await firestore.runTransaction(async transaction => {
-    const quota = await readQuota(context, transaction, 'uploads', userId);
+  await runLimitedTransaction(context, async (transaction, readQuota) => {
+    const quota = await readQuota('uploads', userId);
     if (kind === 'upload') {
       const reference = attempts.doc(documentId);
       const attempt = await requireOwnDocument(userId, attemptSchema, reference, transaction);

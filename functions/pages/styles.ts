@@ -24,7 +24,7 @@ body {
 }
 main, footer { width: 100%; max-width: 72rem; margin-inline: auto; padding-inline: 1rem; }
 main { flex: 1; padding-block: 2.5rem; }
-h1 { font-size: 1.875rem; line-height: 1.2; letter-spacing: -0.02em; }
+h1 { font-size: 1.625rem; line-height: 1.2; letter-spacing: -0.02em; }
 h2 { font-size: 1.0625rem; line-height: 1.35; letter-spacing: -0.01em; }
 a { color: var(--accent-text); text-underline-offset: 0.2em; }
 :focus-visible { outline: 3px solid var(--accent-text); outline-offset: 2px; }
@@ -37,15 +37,15 @@ footer p { font-weight: 700; }
 .portfolio { display: grid; gap: 2rem; align-content: start; align-items: start; }
 /* Clips stacked combining marks, which would otherwise paint over other content. */
 .profile, .answer header { overflow: clip; }
+.identity { display: flex; align-items: center; gap: 1rem; }
 .avatar {
-  display: grid; place-items: center; width: 4.5rem; height: 4.5rem; margin-bottom: 1.25rem;
+  display: grid; flex: none; place-items: center; width: 4rem; height: 4rem;
   border-radius: 25%; background: var(--accent); color: #fff;
-  font-size: 1.625rem; font-weight: 700; white-space: nowrap;
+  font-size: 1.5rem; font-weight: 700; white-space: nowrap;
 }
-.role { margin-top: 0.25rem; color: var(--accent-text); font-size: 1.125rem; font-weight: 600; }
-.about { display: grid; gap: 0.5rem; margin-top: 1.5rem; }
-.title { font-size: 1.0625rem; font-weight: 700; }
-.intro { line-height: 1.6; white-space: pre-line; }
+.role { margin-top: 0.125rem; color: var(--accent-text); font-size: 1.125rem; font-weight: 600; }
+.title { margin-top: 1.5rem; font-size: 1.0625rem; font-weight: 700; }
+.intro { margin-top: 0.5rem; line-height: 1.6; }
 
 .answers {
   display: grid; grid-template-columns: repeat(auto-fill, minmax(min(100%, 17rem), 1fr));
@@ -59,10 +59,10 @@ footer p { font-weight: 700; }
   font-size: 0.875rem; font-variant-numeric: tabular-nums;
 }
 video {
-  width: 100%; aspect-ratio: 3 / 4; border-radius: 0.625rem; background: #000;
+  width: 100%; aspect-ratio: 3 / 4; border-radius: 0.625rem; background: var(--border);
   object-fit: cover; object-position: 50% 35%;
 }
-video:fullscreen { object-fit: contain; object-position: center; }
+video:fullscreen { object-fit: contain; object-position: center; background: #000; }
 .empty { padding: 3rem 1.5rem; text-align: center; }
 
 .notice { display: grid; place-content: center; gap: 0.75rem; max-width: 34rem; text-align: center; }
@@ -79,6 +79,8 @@ video:fullscreen { object-fit: contain; object-position: center; }
   main { padding-top: 4.5rem; }
   h1 { font-size: 2.25rem; }
   .portfolio { grid-template-columns: 21rem 1fr; gap: 3.5rem; }
+  .portfolio:has(.answer:only-child) { grid-template-columns: 21rem 24rem; justify-content: center; }
+  .identity { flex-direction: column; align-items: start; }
 }
 @media (min-width: 64rem) and (min-height: 48rem) {
   .profile { position: sticky; top: 4.5rem; }

@@ -4,19 +4,20 @@ import type { User } from '@/domain/user';
 
 import type { Page } from '../pages/layout';
 
+const DEFAULT_TITLE = 'Interview portfolio';
 const REMOVED_QUESTION_TEXT = 'A question about my own experience';
 
 const PORTFOLIO_TEMPLATE = `<main class="portfolio">
   <header class="profile">
-    {{#initials}}<div class="avatar" aria-hidden="true">{{.}}</div>{{/initials}}
-    <h1><bdi>{{displayName}}</bdi></h1>
-    {{#targetRole}}<p class="role"><bdi>{{.}}</bdi></p>{{/targetRole}}
-    {{#hasText}}
-    <div class="about">
-      {{#title}}<p class="title" dir="auto">{{.}}</p>{{/title}}
-      {{#intro}}<p class="intro secondary" dir="auto">{{.}}</p>{{/intro}}
+    <div class="identity">
+      {{#initials}}<div class="avatar" aria-hidden="true">{{.}}</div>{{/initials}}
+      <div>
+        <h1><bdi>{{displayName}}</bdi></h1>
+        {{#targetRole}}<p class="role"><bdi>{{.}}</bdi></p>{{/targetRole}}
+      </div>
     </div>
-    {{/hasText}}
+    <p class="title" dir="auto">{{title}}</p>
+    {{#paragraphs}}<p class="intro secondary" dir="auto">{{.}}</p>{{/paragraphs}}
   </header>
   {{#answerCount}}
   <ol class="answers" aria-label="Interview answers">
@@ -61,7 +62,7 @@ export function createPortfolioPage(
     posterUrl: `${shareUrl}/${attemptId}/poster`,
   }));
   return {
-    title: `${displayName} – ${title || 'Interview portfolio'}`,
+    title: `${displayName} – ${title || DEFAULT_TITLE}`,
     description: intro || `Watch ${displayName} answer interview questions.`,
     url: shareUrl,
     imageUrl: answers[0]?.posterUrl,
@@ -70,9 +71,8 @@ export function createPortfolioPage(
       initials: getInitials(displayName),
       displayName,
       targetRole,
-      title,
-      intro,
-      hasText: Boolean(title || intro),
+      title: title || DEFAULT_TITLE,
+      paragraphs: intro.split('\n').filter(line => line.trim() !== ''),
       answers,
       answerCount: answers.length,
     },

@@ -1,4 +1,10 @@
-import { FieldValue, type Firestore, Timestamp, type Transaction } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  type Firestore,
+  GrpcStatus,
+  Timestamp,
+  type Transaction,
+} from 'firebase-admin/firestore';
 import { z } from 'zod';
 
 import {
@@ -8,11 +14,10 @@ import {
   MAX_UPLOADS_PER_HOUR,
   SECOND_MS,
 } from '@/domain/limits';
-import { timestampSchema } from '@/domain/primitives';
+import { parseDocument, timestampSchema } from '@/domain/primitives';
 
 import { createCallableError } from '../callables/errors';
 import { getCollections } from '../database/collections';
-import { readDocument } from '../database/documents';
 import { deleteDocuments } from '../database/queries';
 import type { BackendDependencies } from '../dependencies';
 
@@ -37,10 +42,16 @@ interface Quota {
   refund(): Promise<void>;
 }
 
-const rateLimitSchema = z.object({ eventTimes: z.array(timestampSchema) });
-
 /** `subject` is a uid, or the HMAC of an e-mail or IP address. */
-export async function readQuota(
+type QuotaReader = (name: keyof typeof RATE_LIMITS, subject: string) => Promise<Quota>;
+
+const MAX_CONFLICT_COUNT = 50;
+const conflictErrorSchema = z.object({
+  code: z.literal([GrpcStatus.ALREADY_EXISTS, GrpcStatus.FAILED_PRECONDITION]),
+});
+const rateLimitSchema = z.object({ eventTimes: z.array(timestampSchema).default([]) });
+
+async function readQuota(
   { firestore, clock }: BackendDependencies,
   transaction: Transaction,
   name: keyof typeof RATE_LIMITS,
@@ -48,9 +59,10 @@ export async function readQuota(
 ): Promise<Quota> {
   const { maxCount, windowMs } = RATE_LIMITS[name];
   const reference = getCollections(firestore).rateLimits.doc(`${name}:${subject}`);
-  const rateLimit = await readDocument(rateLimitSchema, reference, transaction);
+  const snapshot = await reference.get();
+  const { eventTimes } = parseDocument(rateLimitSchema, snapshot);
   const nowMs = clock.now();
-  const eventTimesMs = rateLimit?.eventTimes.filter(timeMs => timeMs > nowMs - windowMs) ?? [];
+  const eventTimesMs = eventTimes.filter(timeMs => timeMs > nowMs - windowMs);
   const retryAfterSec =
     eventTimesMs.length < maxCount
       ? 0
@@ -64,16 +76,43 @@ export async function readQuota(
           retryAfterSec,
         });
       }
-      transaction.set(reference, {
+      const rateLimit = {
         subject,
         eventTimes: [...eventTimesMs, nowMs].map(timeMs => Timestamp.fromMillis(timeMs)),
         expiresAt: Timestamp.fromMillis(nowMs + windowMs),
-      });
+      };
+      if (snapshot.exists) {
+        transaction.update(reference, rateLimit, { lastUpdateTime: snapshot.updateTime });
+      } else {
+        transaction.create(reference, rateLimit);
+      }
     },
     async refund() {
       await reference.update({ eventTimes: FieldValue.arrayRemove(Timestamp.fromMillis(nowMs)) });
     },
   };
+}
+
+/**
+ * Runs a transaction that counts events together with its other writes. A quota is read without a
+ * lock and written with a precondition, and a conflict repeats the transaction. Concurrent callers
+ * that each held a read lock on the quota would deadlock until they ran out of retries.
+ */
+export async function runLimitedTransaction<Result>(
+  dependencies: BackendDependencies,
+  update: (transaction: Transaction, readQuota: QuotaReader) => Promise<Result>,
+): Promise<Result> {
+  for (let conflictCount = 0; ; conflictCount++) {
+    try {
+      return await dependencies.firestore.runTransaction(transaction =>
+        update(transaction, (name, subject) => readQuota(dependencies, transaction, name, subject)),
+      );
+    } catch (error) {
+      if (conflictCount === MAX_CONFLICT_COUNT || !conflictErrorSchema.safeParse(error).success) {
+        throw error;
+      }
+    }
+  }
 }
 
 export function deleteRateLimits(firestore: Firestore, subject: string): Promise<void> {

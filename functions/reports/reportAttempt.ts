@@ -8,7 +8,7 @@ import type { UserContext } from '../callables/context';
 import { createCallableError } from '../callables/errors';
 import { getCollections } from '../database/collections';
 import { readDocument } from '../database/documents';
-import { readQuota } from '../rateLimits/rateLimits';
+import { runLimitedTransaction } from '../rateLimits/rateLimits';
 
 /** Does nothing if the caller has reported the attempt before, or if it is already hidden. */
 export function reportAttempt(
@@ -20,7 +20,7 @@ export function reportAttempt(
   const attemptReference = attempts.doc(attemptId);
   const reportReference = reports.doc(`${attemptId}:${userId}`);
 
-  return firestore.runTransaction(async transaction => {
+  return runLimitedTransaction(context, async (transaction, readQuota) => {
     const attempt = await readDocument(attemptSchema, attemptReference, transaction);
     if (attempt?.userId === userId) {
       throw createCallableError('forbidden', `Attempt ${attemptId} is the caller's own`);
@@ -32,7 +32,7 @@ export function reportAttempt(
       return;
     }
 
-    const quota = await readQuota(context, transaction, 'reports', userId);
+    const quota = await readQuota('reports', userId);
     quota.consume();
     transaction.create(reportReference, {
       attemptId,

@@ -15,7 +15,7 @@ import { requireOwnDocument } from '../callables/ownership';
 import { getCollections } from '../database/collections';
 import type { ObjectStore } from '../dependencies';
 import { processTemporaryCopy } from '../mediaAccess/temporaryCopy';
-import { readQuota } from '../rateLimits/rateLimits';
+import { runLimitedTransaction } from '../rateLimits/rateLimits';
 import { recordParseOutcome } from './parseOutcomes';
 import type { ResumeParseResult } from './parsing/parseResumeFile';
 
@@ -26,10 +26,10 @@ export const PARSE_TIMEOUT_MS = 30 * SECOND_MS;
 function claimResume(context: UserContext, resumeId: string): Promise<Resume> {
   const { firestore, clock, userId } = context;
   const reference = getCollections(firestore).resumes.doc(resumeId);
-  return firestore.runTransaction(async transaction => {
+  return runLimitedTransaction(context, async (transaction, readQuota) => {
     const resume = await requireOwnDocument(userId, resumeSchema, reference, transaction);
     if (resume.status === 'uploaded') {
-      const quota = await readQuota(context, transaction, 'resumeParses', userId);
+      const quota = await readQuota('resumeParses', userId);
       quota.consume();
       const parseDeadline = Timestamp.fromMillis(clock.now() + PARSE_TIMEOUT_MS);
       transaction.update(reference, { status: 'parsing', parseDeadline });

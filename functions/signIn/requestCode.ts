@@ -8,7 +8,7 @@ import { MINUTE_MS, SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_LIFETIME_MS } from '@/doma
 import type { AnonymousContext } from '../callables/context';
 import { getCollections } from '../database/collections';
 import type { Mailer } from '../dependencies';
-import { readQuota } from '../rateLimits/rateLimits';
+import { runLimitedTransaction } from '../rateLimits/rateLimits';
 import { computeHmac } from './signInCodes';
 
 function generateCode(): string {
@@ -36,9 +36,9 @@ export async function requestCode(
   const emailHmac = computeHmac(settings, email);
   const ipAddressHmac = computeHmac(settings, ipAddress);
 
-  const emailQuota = await firestore.runTransaction(async transaction => {
-    const quota = await readQuota(context, transaction, 'codesPerEmail', emailHmac);
-    const ipQuota = await readQuota(context, transaction, 'codesPerIpAddress', ipAddressHmac);
+  const emailQuota = await runLimitedTransaction(context, async (transaction, readQuota) => {
+    const quota = await readQuota('codesPerEmail', emailHmac);
+    const ipQuota = await readQuota('codesPerIpAddress', ipAddressHmac);
     quota.consume();
     ipQuota.consume();
     return quota;

@@ -9,7 +9,7 @@ import { createCallableError } from '../callables/errors';
 import { getCollections } from '../database/collections';
 import { readDocument } from '../database/documents';
 import type { BackendDependencies } from '../dependencies';
-import { readQuota } from '../rateLimits/rateLimits';
+import { runLimitedTransaction } from '../rateLimits/rateLimits';
 import { findOrCreateAccount } from './accounts';
 import { computeHmac } from './signInCodes';
 
@@ -35,9 +35,9 @@ function redeemCode(
   const codeHmac = computeHmac(settings, email, code);
   const reference = getCollections(firestore).signInCodes.doc(emailHmac);
 
-  return firestore.runTransaction(async transaction => {
+  return runLimitedTransaction(dependencies, async (transaction, readQuota) => {
     const storedCode = await readDocument(storedCodeSchema, reference, transaction);
-    const failureQuota = await readQuota(dependencies, transaction, 'codeFailures', emailHmac);
+    const failureQuota = await readQuota('codeFailures', emailHmac);
     if (failureQuota.retryAfterSec > 0) {
       return 'dailyTriesExceeded';
     }
