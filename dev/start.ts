@@ -7,7 +7,6 @@ import { getDefaultSpeechModelDirectory, getSpeechModelDirectory } from './speec
 import { connectAdminSdk, seedTestLogin, TEST_LOGIN } from './stack/accounts';
 import { startAppServer } from './stack/appServers';
 import { startBackendStack, type BackendStack } from './stack/backendStack';
-import { watchDevFunctions } from './stack/functionsBuild';
 import { runCommand } from './stack/lifecycle';
 import { DEFAULT_PORT_OFFSETS, readDevSettings, type DevSettings } from './stack/settings';
 
@@ -46,10 +45,9 @@ Rehearsa is running. Press Ctrl-C to stop it.
 runCommand(async () => {
   const options = { ...readDevSettings(DEFAULT_PORT_OFFSETS.dev), onLog: console.log };
   const dataDirectory = path.join(PROJECT_ROOT, '.dev-data', `offset-${options.portOffset}`);
-  const stack = await startBackendStack({ ...options, dataDirectory });
+  const stack = await startBackendStack({ ...options, dataDirectory, shouldWatch: true });
   await Promise.all([
     seedTestLogin(connectAdminSdk(stack)),
-    watchDevFunctions(stack.functionsDirectory),
     startAppServer('metro', options),
     startAppServer('preview', options),
   ]);

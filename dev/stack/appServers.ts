@@ -20,7 +20,8 @@ export async function startAppServer(
     name,
     command: getPackageBinaryPath(binaryName),
     args: [...args, `--host=${host}`, `--port=${port}`],
-    environment: getAddressEnvironment(host, portOffset),
+    // RNDT_DEV stops Metro from downloading its desktop debugger. DevTools opens in a browser.
+    environment: { ...getAddressEnvironment(host, portOffset), RNDT_DEV: '1' },
     isReady: () => isPortOpen(host, port),
     onLog,
   });

@@ -6,7 +6,7 @@ import { PROJECT_ROOT } from '@/scripts/projectRoot';
 import { getPorts, LOOPBACK_HOST, type Ports } from '../environment';
 import { getSpeechModelDirectory } from '../speechModel';
 import { startEmulators } from './emulators';
-import { buildDevFunctions } from './functionsBuild';
+import { startFunctionsBuild } from './functionsBuild';
 import { startInboxServer } from './inboxServer';
 import { createTemporaryDirectory, stopServices, type Service } from './lifecycle';
 import { startObjectStoreServer } from './objectStoreServer';
@@ -21,13 +21,14 @@ interface BackendStackOptions extends Pick<DevSettings, 'portOffset' | 'analyzer
   /** Holds the accounts, documents, objects and mail between runs. */
   dataDirectory: string;
   host?: string;
+  /** Rebuilds the functions when their source changes. */
+  shouldWatch?: boolean;
   onLog?: LogListener;
 }
 
 export interface BackendStack extends Service {
   host: string;
   ports: Ports;
-  functionsDirectory: string;
   objectStoreDirectory: string;
   /** The output of the emulators and the functions in this run. */
   logPath: string;
@@ -56,7 +57,10 @@ export async function startBackendStack(options: BackendStackOptions): Promise<B
     // Otherwise Google's libraries request the cloud metadata address.
     METADATA_SERVER_DETECTION: 'none',
   };
-  await buildDevFunctions(functionsDirectory);
+  const functionsBuild = await startFunctionsBuild(
+    functionsDirectory,
+    options.shouldWatch ?? false,
+  );
   writeFileSync(logPath, '');
 
   const temporaryDirectory = await createTemporaryDirectory();
@@ -81,6 +85,7 @@ export async function startBackendStack(options: BackendStackOptions): Promise<B
     }),
   ]);
   const services = [
+    functionsBuild,
     temporaryDirectory,
     ...results.flatMap(result => (result.status === 'fulfilled' ? [result.value] : [])),
   ];
@@ -93,7 +98,6 @@ export async function startBackendStack(options: BackendStackOptions): Promise<B
   return {
     host,
     ports,
-    functionsDirectory,
     objectStoreDirectory,
     logPath,
     environment: {

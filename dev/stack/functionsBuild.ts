@@ -1,48 +1,65 @@
-import { rm, writeFile } from 'node:fs/promises';
+import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { build, context, type BuildOptions, type Plugin } from 'esbuild';
+import { context, type BuildFailure, type Plugin } from 'esbuild';
 
 import { PACKED_PATHS } from '@/functions/settings';
 import { bundleWorkers } from '@/scripts/bundleWorkers';
-import { BASE_PACKAGE_MANIFEST, getBundleOptions } from '@/scripts/functionsBuild/bundle';
+import { getBundleOptions } from '@/scripts/functionsBuild/bundle';
+import { writePackageManifest } from '@/scripts/functionsBuild/packageFiles';
 import { PROJECT_ROOT } from '@/scripts/projectRoot';
 
 import { registerService, type Service } from './lifecycle';
 
 /** Bundles the workers in every build, and adds their sources to the watched files. */
 function createWorkersPlugin(outputDirectory: string): Plugin {
+  let watchFiles: string[] = [];
   return {
     name: 'workers',
-    setup(pluginBuild) {
-      pluginBuild.onLoad({ filter: /dev.functions\.ts$/ }, async () => {
-        const { inputs } = await bundleWorkers(path.join(outputDirectory, PACKED_PATHS.workers));
-        return { watchFiles: Object.keys(inputs).map(input => path.resolve(PROJECT_ROOT, input)) };
+    setup(build) {
+      build.onLoad({ filter: /dev.functions\.ts$/ }, async () => {
+        try {
+          const { inputs } = await bundleWorkers(path.join(outputDirectory, PACKED_PATHS.workers));
+          watchFiles = Object.keys(inputs).map(input => path.resolve(PROJECT_ROOT, input));
+          return { watchFiles };
+        } catch (error) {
+          return { watchFiles, errors: (error as BuildFailure).errors };
+        }
       });
     },
   };
 }
 
-function getDevBundleOptions(outputDirectory: string): BuildOptions {
-  return {
-    ...getBundleOptions('dev/functions.ts', outputDirectory),
-    plugins: [createWorkersPlugin(outputDirectory)],
-  };
-}
+/** esbuild's own writer deletes the previous output when a rebuild fails. */
+const writeOnSuccessPlugin: Plugin = {
+  name: 'write-on-success',
+  setup(build) {
+    build.onEnd(async ({ outputFiles = [] }) => {
+      await Promise.all(outputFiles.map(file => writeFile(file.path, file.contents)));
+    });
+  },
+};
 
-/** `outputDirectory` must be inside the checkout, whose node_modules the bundle loads. */
-export async function buildDevFunctions(outputDirectory: string): Promise<void> {
+/**
+ * `outputDirectory` must be inside the checkout, whose node_modules the bundle loads. With
+ * `shouldWatch`, a source change rebuilds it, and the Functions emulator then reloads it.
+ */
+export async function startFunctionsBuild(
+  outputDirectory: string,
+  shouldWatch: boolean,
+): Promise<Service> {
   await rm(outputDirectory, { recursive: true, force: true });
-  await build(getDevBundleOptions(outputDirectory));
-  await writeFile(
-    path.join(outputDirectory, 'package.json'),
-    JSON.stringify(BASE_PACKAGE_MANIFEST),
-  );
-}
-
-/** Rebuilds when a source file changes. The Functions emulator reloads the output by itself. */
-export async function watchDevFunctions(outputDirectory: string): Promise<Service> {
-  const buildContext = await context(getDevBundleOptions(outputDirectory));
-  await buildContext.watch();
-  return registerService(() => buildContext.dispose());
+  await mkdir(outputDirectory, { recursive: true });
+  await writePackageManifest(outputDirectory, ['firebase-admin', 'firebase-functions']);
+  const buildContext = await context({
+    ...getBundleOptions('dev/functions.ts', outputDirectory),
+    write: false,
+    plugins: [createWorkersPlugin(outputDirectory), writeOnSuccessPlugin],
+  });
+  const service = registerService(() => buildContext.dispose());
+  await buildContext.rebuild();
+  if (shouldWatch) {
+    await buildContext.watch();
+  }
+  return service;
 }

@@ -4,11 +4,7 @@ import type { BuildOptions } from 'esbuild';
 
 import { PROJECT_ROOT } from '../projectRoot';
 
-export const BASE_PACKAGE_MANIFEST = {
-  name: 'rehearsa-functions',
-  private: true,
-  main: 'index.js',
-};
+export const BUNDLE_FILE_NAME = 'index.js';
 
 /**
  * npm packages stay outside the bundle, and esbuild runs a module behind `import()` on first use.
@@ -21,7 +17,7 @@ export function getBundleOptions(
   return {
     absWorkingDir: PROJECT_ROOT,
     entryPoints: [entryPoint],
-    outfile: path.join(outputDirectory, BASE_PACKAGE_MANIFEST.main),
+    outfile: path.join(outputDirectory, BUNDLE_FILE_NAME),
     bundle: true,
     packages: 'external',
     platform: 'node',

@@ -9,7 +9,7 @@ import type { Metafile } from 'esbuild';
 import rootManifest from '@/package.json';
 
 import { PROJECT_ROOT } from '../projectRoot';
-import { BASE_PACKAGE_MANIFEST } from './bundle';
+import { BUNDLE_FILE_NAME } from './bundle';
 
 const LOCK_FILE_NAME = 'package-lock.json';
 
@@ -29,28 +29,28 @@ function pickEntries(record: object, keys: string[]): object {
   return Object.fromEntries(Object.entries(record).filter(([key]) => keys.includes(key)));
 }
 
-export function createPackageManifest(packageNames: string[]): object {
+export async function writePackageManifest(
+  outputDirectory: string,
+  packageNames: string[],
+): Promise<void> {
   const undeclaredName = packageNames.find(name => !(name in rootManifest.dependencies));
   if (undeclaredName) {
     throw new Error(
       `The functions load ${undeclaredName}, which is not in package.json "dependencies".`,
     );
   }
-  return {
-    ...BASE_PACKAGE_MANIFEST,
+  const manifest = {
+    name: 'rehearsa-functions',
+    private: true,
+    main: BUNDLE_FILE_NAME,
     dependencies: pickEntries(rootManifest.dependencies, packageNames),
     overrides: pickEntries(rootManifest.overrides, packageNames),
   };
+  await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
 }
 
-/** Writes a package.json for `packageNames`, and a lock file with the checkout's versions. */
-export async function writePackageFiles(
-  outputDirectory: string,
-  packageNames: string[],
-): Promise<void> {
-  const manifest = createPackageManifest(packageNames);
-  await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest, null, 2));
-
+/** Writes a lock file with the checkout's versions for the package.json in `outputDirectory`. */
+export async function writeLockFile(outputDirectory: string): Promise<void> {
   // npm removes the other packages from the copied lock file and keeps the remaining versions.
   await copyFile(
     path.join(PROJECT_ROOT, LOCK_FILE_NAME),

@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
 
 import { getBundleOptions } from './bundle';
-import { createPackageManifest } from './packageFiles';
+import { writePackageManifest } from './packageFiles';
 import { assertNoDevInputs } from './productionBuild';
 
 test('rejects a bundle that contains a module from dev/', async () => {
@@ -13,6 +13,8 @@ test('rejects a bundle that contains a module from dev/', async () => {
   expect(() => assertNoDevInputs(metafile)).toThrow('dev/fakes/fixedAnalyzer.ts');
 });
 
-test('rejects a package that is only a development dependency', () => {
-  expect(() => createPackageManifest(['zod', 'maildev'])).toThrow('The functions load maildev');
+test('rejects a package that is only a development dependency', async () => {
+  await expect(writePackageManifest('build', ['zod', 'maildev'])).rejects.toThrow(
+    'The functions load maildev',
+  );
 });

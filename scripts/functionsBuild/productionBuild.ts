@@ -8,7 +8,7 @@ import { PACKED_PATHS } from '@/functions/settings';
 
 import { bundleWorkers, EXTERNAL_PACKAGES } from '../bundleWorkers';
 import { getBundleOptions } from './bundle';
-import { listImportedPackages, writePackageFiles } from './packageFiles';
+import { listImportedPackages, writeLockFile, writePackageManifest } from './packageFiles';
 import type { BuildSettings } from './settings';
 
 const READABLE_MODE = 0o644;
@@ -64,9 +64,10 @@ export async function buildProductionFunctions(
   ];
   metafiles.forEach(assertNoDevInputs);
   await packFiles(settings, outputDirectory);
-  await writePackageFiles(outputDirectory, [
+  await writePackageManifest(outputDirectory, [
     ...metafiles.flatMap(listImportedPackages),
     ...EXTERNAL_PACKAGES,
   ]);
+  await writeLockFile(outputDirectory);
   return outputDirectory;
 }
