@@ -51,7 +51,7 @@ export function AttemptRow({
 }
 
 /** Opens the attempt's Feedback. */
-export const AttemptCard = memo(function AttemptCard({ attempt }: { attempt: Attempt }): ReactNode {
+export const AttemptCard = memo(({ attempt }: { attempt: Attempt }): ReactNode => {
   const navigation = useNavigation();
   return (
     <TouchableCard

@@ -73,7 +73,12 @@ const themedStyles = StyleService.create({
     paddingVertical: 8,
   },
   solid: { minHeight: 52, backgroundColor: 'accent-fill' },
-  outline: { minHeight: 52, borderWidth: 1.5, borderColor: 'card-border' },
+  outline: {
+    minHeight: 52,
+    backgroundColor: 'surface',
+    borderWidth: 1.5,
+    borderColor: 'card-border',
+  },
   surface: { minHeight: 52, backgroundColor: 'surface' },
   plain: {},
   dangerSolid: { minHeight: 52, backgroundColor: 'danger-fill' },

@@ -52,6 +52,7 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <FlatList
+      testID="paged-list"
       data={items}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderItem(item)}

@@ -30,10 +30,7 @@ export function QuestionBadges({ question, bestScore }: QuestionCardProps): Reac
   );
 }
 
-export const QuestionCard = memo(function QuestionCard({
-  question,
-  bestScore,
-}: QuestionCardProps): ReactNode {
+export const QuestionCard = memo(({ question, bestScore }: QuestionCardProps): ReactNode => {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (

@@ -5,3 +5,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+
+// The emulators close idle connections, which fails a request that is just reusing one.
+const nodeFetch = global.fetch;
+global.fetch = (input, options) => {
+  const request = new Request(input, options);
+  request.headers.set('Connection', 'close');
+  return nodeFetch(request);
+};

@@ -3,18 +3,16 @@ import { useMutation, type QueryClient } from '@tanstack/react-query';
 import { isAnalysisRunning, type Attempt } from '@/domain/attempt';
 import { hasAttemptDocument } from '@/domain/recording';
 import { deleteAttempt, requestFeedback, setAttemptPublished } from '@/services/attemptService';
-import type { UserContext } from '@/services/requests';
 
 import { useSession } from '../session/useSession';
 import { attemptKeys } from './attempts';
-import { feedbackKeys, getFeedbackOptions } from './feedback';
+import { feedbackKeys } from './feedback';
 import { portfolioKeys } from './portfolio';
 import type { Mutation } from './types';
 import { userKeys } from './user';
 
 /** Caches a change that the server confirmed, and refreshes everything derived from attempts. */
 export function applyAttemptChange(
-  context: UserContext,
   queryClient: QueryClient,
   attemptId: string,
   attempt: Attempt | null,
@@ -35,8 +33,6 @@ export function applyAttemptChange(
     queryClient.setQueryData(feedbackKeys.getDetailKey(attemptId), null);
     staleKeys.push(userKeys.stats, portfolioKeys.detail);
   } else if (attempt.status === 'scored') {
-    // Stores the feedback for offline use, whether or not the user opens it now.
-    void queryClient.prefetchQuery(getFeedbackOptions(context, attemptId));
     staleKeys.push(userKeys.stats);
   }
   staleKeys.forEach(queryKey => void queryClient.invalidateQueries({ queryKey }));
@@ -64,7 +60,7 @@ export function useSetPublished(attempt: Attempt): Mutation<boolean> {
     mutationFn: isPublished => setAttemptPublished(session, attempt.id, isPublished),
     onSuccess(_, isPublished) {
       const visibility = isPublished ? 'public' : 'private';
-      applyAttemptChange(session, session.queryClient, attempt.id, { ...attempt, visibility });
+      applyAttemptChange(session.queryClient, attempt.id, { ...attempt, visibility });
     },
     // The write can have arrived although its response did not.
     onError: () =>
@@ -82,7 +78,7 @@ export function useDeleteAttempt(): Mutation<string> {
       const recording = session.recordings.get(attemptId);
       if (!recording || hasAttemptDocument(recording)) {
         await deleteAttempt(session, attemptId);
-        applyAttemptChange(session, session.queryClient, attemptId, null);
+        applyAttemptChange(session.queryClient, attemptId, null);
       }
       await session.recordings.remove(attemptId);
     },

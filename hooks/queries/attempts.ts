@@ -53,7 +53,17 @@ export function useRecentAttempts(): UseQueryResult<Attempt[]> {
   const session = useSession();
   return useQuery({
     queryKey: attemptKeys.recent,
-    queryFn: async () => (await fetchOwnAttempts(session, {}, null)).attempts,
+    async queryFn() {
+      const { attempts } = await fetchOwnAttempts(session, {}, null);
+      // Lets each attempt open offline. An entry that exists can be newer than this page.
+      for (const attempt of attempts) {
+        session.queryClient.setQueryData<Attempt | null>(
+          attemptKeys.getDetailKey(attempt.id),
+          cachedAttempt => (cachedAttempt === undefined ? attempt : undefined),
+        );
+      }
+      return attempts;
+    },
   });
 }
 

@@ -1,5 +1,7 @@
 import { useQueries, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
+import type { Attempt } from '@/domain/attempt';
 import type { Feedback } from '@/domain/feedback';
 import { fetchFeedback } from '@/services/feedbackService';
 import type { UserContext } from '@/services/requests';
@@ -17,7 +19,7 @@ interface FeedbackOptions {
   staleTime: number;
 }
 
-export function getFeedbackOptions(context: UserContext, attemptId: string): FeedbackOptions {
+function getFeedbackOptions(context: UserContext, attemptId: string): FeedbackOptions {
   return {
     queryKey: feedbackKeys.getDetailKey(attemptId),
     queryFn: () => fetchFeedback(context, attemptId),
@@ -36,4 +38,16 @@ export function useLoadedFeedback(attemptIds: string[]): Feedback[] {
     queries: attemptIds.map(attemptId => getFeedbackOptions(session, attemptId)),
   });
   return queries.flatMap(query => query.data ?? []);
+}
+
+/** Stores the feedback of `attempts` for offline use, whether or not the user opens it. */
+export function useCacheFeedback(attempts: Attempt[] | undefined): void {
+  const session = useSession();
+  useEffect(() => {
+    attempts
+      ?.filter(attempt => attempt.status === 'scored')
+      .forEach(attempt =>
+        session.queryClient.prefetchQuery(getFeedbackOptions(session, attempt.id)),
+      );
+  }, [attempts, session]);
 }

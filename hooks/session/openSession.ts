@@ -43,7 +43,7 @@ export async function openSession(
     ]);
   const uploadQueue = createUploadQueue(context, recordings);
   const analysisWatcher = createAnalysisWatcher(context, recordings, (attemptId, attempt) =>
-    applyAttemptChange(context, queryClient, attemptId, attempt),
+    applyAttemptChange(queryClient, attemptId, attempt),
   );
   const workers = [analysisWatcher, profileWrites, portfolioWrites, interviewWrites, uploadQueue];
 

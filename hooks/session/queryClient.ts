@@ -37,14 +37,22 @@ function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function serializeQuery(query: PersistedQuery): string {
-  const { data } = query.state;
+function limitPages(data: unknown): unknown {
   if (!isInfiniteData(data)) {
-    return JSON.stringify(query);
+    return data;
   }
-  const pages = data.pages.slice(0, MAX_STORED_PAGE_COUNT);
-  const pageParams = data.pageParams.slice(0, MAX_STORED_PAGE_COUNT);
-  return JSON.stringify({ ...query, state: { ...query.state, data: { pages, pageParams } } });
+  return {
+    pages: data.pages.slice(0, MAX_STORED_PAGE_COUNT),
+    pageParams: data.pageParams.slice(0, MAX_STORED_PAGE_COUNT),
+  };
+}
+
+/** Stores the earliest valid `dataUpdatedAt`, so that restored data that can change is refetched. */
+function serializeQuery({ state, ...query }: PersistedQuery): string {
+  return JSON.stringify({
+    ...query,
+    state: { ...state, data: limitPages(state.data), dataUpdatedAt: 1 },
+  });
 }
 
 function persistQueries(queryClient: QueryClient, keyPrefix: string, storage: KeyValueStore): void {
@@ -52,7 +60,6 @@ function persistQueries(queryClient: QueryClient, keyPrefix: string, storage: Ke
     storage,
     prefix: 'query',
     maxAge: Infinity,
-    refetchOnRestore: 'always',
     serialize: serializeQuery,
   });
   queryClient.setQueryDefaults([keyPrefix], { persister: persister.persisterFn });

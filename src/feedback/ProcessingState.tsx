@@ -39,7 +39,12 @@ function StepList({ questionId, currentStep, children }: StepListProps): ReactNo
   return (
     <ScrollBody>
       <StatusView illustration="chart" title={t('processing')} message={questionText} />
-      <Card style={styles.steps}>
+      <Card
+        accessible
+        role="progressbar"
+        aria-label={t(`step.${currentStep}`)}
+        style={styles.steps}
+      >
         {STEPS.map((step, index) => (
           <View key={step} style={layout.stack}>
             <View style={layout.row}>

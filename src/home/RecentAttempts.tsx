@@ -8,6 +8,7 @@ import { QueryFallback } from '@/components/QueryFallback';
 import { SectionHeader } from '@/components/SectionHeader';
 import { StatusView } from '@/components/StatusView';
 import { useRecentAttempts } from '@/hooks/queries/attempts';
+import { useCacheFeedback } from '@/hooks/queries/feedback';
 import { useAttemptHistory } from '@/hooks/useAttemptHistory';
 
 const VISIBLE_ATTEMPT_COUNT = 5;
@@ -17,6 +18,7 @@ export function RecentAttempts(): ReactNode {
   const navigation = useNavigation();
   const attemptsQuery = useRecentAttempts();
   const { attempts, pendingUploads } = useAttemptHistory(attemptsQuery.data);
+  useCacheFeedback(attemptsQuery.data);
 
   if (attempts?.length === 0 && pendingUploads.length === 0) {
     return <StatusView illustration="camera" title={t('no_attempts')} />;

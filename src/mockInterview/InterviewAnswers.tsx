@@ -53,7 +53,7 @@ export function InterviewAnswers({
   }
 
   return questionIds.map((questionId, index) => (
-    <View key={questionId} style={layout.tightStack}>
+    <View key={questionId} testID="interview-answer" style={layout.tightStack}>
       <View style={layout.wrappingRow}>
         <Text variant="label" color="text-secondary">
           {t('summary.question_number', { number: index + 1 })}
