@@ -66,6 +66,8 @@ export function decodeFrames<Output>(
   const filters = [
     `fps=1/${sampling.intervalSec}:start_time=0:round=${rounding}:eof_action=pass`,
     `scale=${size.width}:${size.height}:flags=bilinear`,
+    // Scaling and then converting to RGB is faster than doing both in one step.
+    'format=yuv420p',
   ];
   return streamMediaTool(
     context.ffmpegPath,
