@@ -79,6 +79,13 @@ test('keeps the colors of a full-range video', async () => {
   expect(await measurePixelError(posterPath)).toBeLessThan(MAX_MEAN_PIXEL_ERROR);
 });
 
+test('takes the poster after a dark first frame', async () => {
+  const { posterPath } = await convertFile(
+    await transcodeFile(SOURCE_PATH, '-vf fade=in:d=0.5 -g 15'),
+  );
+  expect(await measurePixelError(posterPath)).toBeLessThan(MAX_MEAN_PIXEL_ERROR);
+});
+
 test('removes location and device tags', async () => {
   const privateTags = /48\.8584|PhoneModel|PhoneCamera/g;
   const inputPath = await transcodeFile(
