@@ -27,9 +27,13 @@ export async function createAnswerProfile(
   encoder: SentenceEncoder,
 ): Promise<AnswerProfile> {
   const keyPointFlags = question.keyPoints.map(keyPoint => flagRecitedWords(words, keyPoint));
-  const recitedFlags = flagRecitedWords(words, question.text).map(
-    (isRecited, index) => isRecited || keyPointFlags.some(flags => flags[index]),
-  );
+  const promptFlags = [
+    ...keyPointFlags,
+    flagRecitedWords(words, question.text),
+    // A reading of the whole list still matches when one key point is badly misrecognized.
+    flagRecitedWords(words, question.keyPoints.join(' ')),
+  ];
+  const recitedFlags = words.map((_, index) => promptFlags.some(flags => flags[index]));
   const repeatedFlags = flagRepeatedWords(words);
   const originalWords = words.filter((_, index) => !recitedFlags[index] && !repeatedFlags[index]);
   // The encoder is case-sensitive.

@@ -8,7 +8,7 @@ import {
   isOffTopicAnswer,
 } from './contentScores';
 import { measureKeyPointStrengths } from './keyPoints';
-import { createQuestionProfile, type QuestionProfile } from './questionProfile';
+import { createQuestionProfile, DISTRACTOR_TEXTS, type QuestionProfile } from './questionProfile';
 import { loadSentenceEncoder } from './sentenceEncoder';
 import { embedPartDirections, measurePartStrength, type PartDirection } from './structure';
 import { measureOnTopicShare, measureTopicSimilarity } from './topic';
@@ -50,6 +50,7 @@ function measureContent(
 export async function createContentAnalyzer(): Promise<ContentAnalyzer> {
   const encoder = await loadSentenceEncoder();
   const wordingDirections = await embedWordingDirections(encoder);
+  const distractors = await encoder.embedTexts(DISTRACTOR_TEXTS);
   const partDirectionsByType = new Map<AnswerType, PartDirection[]>();
   const preparedQuestions = new Map<string, Promise<PreparedQuestion>>();
 
@@ -58,7 +59,7 @@ export async function createContentAnalyzer(): Promise<ContentAnalyzer> {
       partDirectionsByType.get(question.answerType) ??
       (await embedPartDirections(question.answerType, wordingDirections.vague, encoder));
     partDirectionsByType.set(question.answerType, partDirections);
-    return { ...(await createQuestionProfile(question, encoder)), partDirections };
+    return { ...(await createQuestionProfile(question, distractors, encoder)), partDirections };
   }
 
   function getPreparedQuestion(question: Question): Promise<PreparedQuestion> {

@@ -2,13 +2,13 @@ import { roundScore } from '@/domain/scores';
 
 import { computeMean, scaleToUnit } from '../speech/statistics';
 
-const MIN_ON_TOPIC_SIMILARITY = 0.24;
+const MIN_ON_TOPIC_SIMILARITY = 0.13;
 const MAX_ON_TOPIC_RECITED_SHARE = 0.7;
 
-const RELEVANCE_SIMILARITY_RANGE = [0.18, 0.46] as const;
+const RELEVANCE_SIMILARITY_RANGE = [0.08, 0.52] as const;
 const RELEVANCE_WEIGHTS = { base: 0.45, specificity: 0.3, keyPoints: 0.25 };
 
-const FOCUS_SIMILARITY_RANGE = [0.16, 0.36] as const;
+const FOCUS_SIMILARITY_RANGE = [0.08, 0.28] as const;
 /** The share of its clarity that a wholly off-topic answer keeps. */
 const MIN_FOCUS = 0.15;
 const CLARITY_WEIGHTS = { base: 0.25, specificity: 0.2, structure: 0.55 };
@@ -32,7 +32,9 @@ export function isOffTopicAnswer({ topicSimilarity, recitedShare }: ContentMeasu
 }
 
 export function computeRelevanceScore(measures: ContentMeasures): number {
-  const topicMatch = scaleToUnit(measures.topicSimilarity, ...RELEVANCE_SIMILARITY_RANGE);
+  // The curve is concave, because similarity matters less once an answer is clearly on the topic.
+  const topicMatch =
+    1 - (1 - scaleToUnit(measures.topicSimilarity, ...RELEVANCE_SIMILARITY_RANGE)) ** 2;
   const completeness =
     RELEVANCE_WEIGHTS.base +
     RELEVANCE_WEIGHTS.specificity * measures.specificity +

@@ -5,7 +5,7 @@ import { measurePeakSimilarity } from './topic';
 
 const PART_WEIGHT = 0.25;
 const SPECIFICITY_WEIGHT = 0.5;
-const EVIDENCE_RANGE = [0.5, 1.2] as const;
+const EVIDENCE_RANGE = [0.48, 1.18] as const;
 
 /** How clearly `answer` covers each key point, from 0 to 1. */
 export function measureKeyPointStrengths(

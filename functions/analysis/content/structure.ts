@@ -3,6 +3,7 @@ import type { AnswerType } from '@/domain/question';
 
 import { scaleToUnit } from '../speech/statistics';
 import type { AnswerProfile } from './answerProfile';
+import { countCues } from './cues';
 import type { SentenceEncoder } from './sentenceEncoder';
 import { STRUCTURE_SIGNALS, type StructureSignals } from './structureSignals';
 import {
@@ -17,7 +18,7 @@ const VAGUE_BASELINE_WEIGHT = 0.6;
 const CUE_WEIGHT = 0.22;
 const MAX_CUE_COUNT = 2;
 const SPECIFICITY_WEIGHT = 0.3;
-const EVIDENCE_RANGE = [0.4, 0.96] as const;
+const EVIDENCE_RANGE = [0.36, 0.96] as const;
 
 export interface PartDirection {
   part: StructurePart;
@@ -55,10 +56,10 @@ export function measurePartStrength(
   specificity: number,
 ): number {
   const { range, cuePattern } = STRUCTURE_SIGNALS[part];
-  const cues = sliceRange(answer.originalWords, range).join(' ').match(cuePattern) ?? [];
+  const cueCount = countCues(sliceRange(answer.originalWords, range), cuePattern);
   const evidence =
     computeMaxSimilarity(sliceRange(answer.embeddings, range), direction) +
-    CUE_WEIGHT * Math.min(MAX_CUE_COUNT, cues.length) +
+    CUE_WEIGHT * Math.min(MAX_CUE_COUNT, cueCount) +
     SPECIFICITY_WEIGHT * specificity;
   return scaleToUnit(evidence, ...EVIDENCE_RANGE);
 }

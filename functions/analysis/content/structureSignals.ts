@@ -1,5 +1,7 @@
 import type { StructurePart } from '@/domain/feedback';
 
+import { createCuePattern } from './cues';
+
 export interface StructureSignals {
   /** Where in the answer the part can occur, as shares of its length. */
   range: readonly [from: number, to: number];
@@ -18,10 +20,6 @@ const NUMBER =
   '(two|three|four|five|six|seven|eight|nine|ten|twelve|\\w+teen|(twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|thousand|[mb]illion|half|\\d+)';
 const PAST_TIME =
   '(last|one|that|this past|first|second|final|freshman|sophomore|junior|senior) (year|summer|winter|spring|semester|term|month|time|job)|ago|when i (was|first)|(in|at|during|on) my \\w+';
-
-function createCuePattern(...alternatives: string[]): RegExp {
-  return new RegExp(`\\b(${alternatives.join('|')})\\b`, 'g');
-}
 
 export const STRUCTURE_SIGNALS: Record<StructurePart, StructureSignals> = {
   situation: {

@@ -1,5 +1,8 @@
 import type { Feedback } from '@/domain/feedback';
-import type { Question } from '@/domain/question';
+import type { AnswerType, Question } from '@/domain/question';
+
+/** Answers of these types need no first person for full `ownership`. */
+export const IMPERSONAL_ANSWER_TYPES: readonly AnswerType[] = ['explanation', 'estimate'];
 
 export interface ContentAnalysis extends Pick<
   Feedback,

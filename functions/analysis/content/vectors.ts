@@ -22,9 +22,13 @@ export function computeMeanDirection(vectors: readonly Vector[]): Vector {
   return normalizeVector(computeCentroid(vectors));
 }
 
+export function subtractVector(left: Vector, right: Vector, rightWeight = 1): Vector {
+  return left.map((value, index) => value - rightWeight * (right[index] ?? 0));
+}
+
 /** The unit vector along `vector` - `weight` * `baseline`. */
 export function subtractBaseline(vector: Vector, baseline: Vector, weight: number): Vector {
-  return normalizeVector(vector.map((value, index) => value - weight * (baseline[index] ?? 0)));
+  return normalizeVector(subtractVector(vector, baseline, weight));
 }
 
 /** The largest dot product of any of `vectors` with `direction`, and at least 0. */

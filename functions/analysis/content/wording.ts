@@ -3,6 +3,7 @@ import type { AnswerType } from '@/domain/question';
 import { computeMean, scaleToUnit } from '../speech/statistics';
 import type { AnswerProfile } from './answerProfile';
 import type { SentenceEncoder } from './sentenceEncoder';
+import { IMPERSONAL_ANSWER_TYPES } from './types';
 import {
   computeCentroid,
   computeDotProduct,
@@ -32,7 +33,6 @@ const EVASIVE_EXAMPLES = [
 
 const RARE_WORD_LOG_FREQUENCY = -9.5;
 const FIRST_PERSON_PATTERN = /^(i|i'\w+|me|my|myself)$/;
-const IMPERSONAL_ANSWER_TYPES: AnswerType[] = ['explanation', 'estimate'];
 
 // Each range gives the values of a measure that map to 0 and to 1.
 const VAGUENESS_RANGE = [0.55, 0.37] as const;
@@ -40,7 +40,7 @@ const RARE_WORD_INDEX_RANGE = [0.5, 1.25] as const;
 const ASSERTIVENESS_RANGE = [-0.3, -0.05] as const;
 const FIRST_PERSON_SHARE_RANGE = [0, 0.04] as const;
 const COPIED_SHARE_RANGE = [0.75, 0.4] as const;
-const DISTINCT_STEM_COUNT_RANGE = [2, 12] as const;
+const DISTINCT_STEM_COUNT_RANGE = [2, 11] as const;
 const CONTENT_WORD_SHARE_RANGE = [0.8, 0.62] as const;
 
 export interface WordingDirections {

@@ -1,7 +1,13 @@
 import languageModel from 'wink-eng-lite-web-model';
-import winkNLP from 'wink-nlp';
+import winkNLP, { type ItsFunction } from 'wink-nlp';
+
+const CONTRACTION_PATTERN = /\w+n't|'\w*/g;
+/** Matches the s of "organise". The stemmer knows only the -ize spelling. */
+const BRITISH_ISE_PATTERN = /(?<=\w{3}[iy])s(?=(e[drs]?|ing|ations?)\b)/g;
 
 const nlp = winkNLP(languageModel, []);
+// wink-nlp declares `its.stem` with a signature that its own `out` does not accept.
+const stemProperty = nlp.its.stem as ItsFunction<string>;
 
 /** Converts written text to the recognizer's form: lower-case words without punctuation. */
 export function splitWords(text: string): string[] {
@@ -15,11 +21,10 @@ export function splitWords(text: string): string[] {
 
 /** Returns the stem of each of `words` that is not a stop word. */
 export function getContentStems(words: readonly string[]): string[] {
-  // The stemmer knows only the -ize spelling, and the questions use -ise.
-  const text = words.join(' ').replace(/(?<=\w{3}[iy])s(?=(e[drs]?|ing|ations?)\b)/g, 'z');
+  const text = words.join(' ').replace(CONTRACTION_PATTERN, '').replace(BRITISH_ISE_PATTERN, 'z');
   return nlp
     .readDoc(text)
     .tokens()
     .filter(token => !token.out(nlp.its.stopWordFlag))
-    .out(nlp.its.stem);
+    .out(stemProperty);
 }

@@ -28,7 +28,7 @@ const SUB_SCORE_TIPS: [SubScoreName, (input: TipInput) => string][] = [
 const EXPLAINED_SUB_SCORES: Record<FeedbackWarning, SubScoreName[]> = {
   offTopic: ['relevance', 'clarity'],
   veryShort: ['clarity'],
-  noisyAudio: ['relevance', 'clarity'],
+  noisyAudio: ['relevance', 'clarity', 'pace'],
   faceNotVisible: ['eyeContact'],
 };
 

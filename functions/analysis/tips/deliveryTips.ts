@@ -1,11 +1,13 @@
 import { formatDuration } from '@/domain/duration';
 import { computeRatePerMinute, MAX_IDEAL_WPM, MIN_IDEAL_WPM } from '@/domain/scores';
 
+import { computeConfidenceScore } from '../confidence';
+import { IMPERSONAL_ANSWER_TYPES } from '../content/types';
 import { findLongestSpan, formatCount, formatPercent, measureSpanSec } from './phrasing';
 import type { TipInput } from './types';
 
-/** A component of confidence at or above this value needs no correction. */
-const MIN_STRONG_COMPONENT = 0.85;
+/** A component of confidence that lost fewer points needs no correction. */
+const MIN_CONFIDENCE_GAIN = 6;
 const MIN_STRONG_EYE_CONTACT_SCORE = 85;
 
 function createPauseTip({ speech }: TipInput): string {
@@ -22,23 +24,31 @@ function createExpressivenessTip({ speech }: TipInput): string {
   return `Your voice stayed fairly level, with its pitch moving by about ${formatCount(Math.max(1, speech.pitchVariationSemitones), 'semitone')}. Next time, lean on the most important word in each sentence, as you would when telling a friend.`;
 }
 
-function createOwnershipTip(): string {
-  return "We didn't catch much about your own actions or views. Next time, speak in the first person and say plainly what you did, decided or would choose.";
+function createOwnershipTip({ question }: TipInput): string {
+  return IMPERSONAL_ANSWER_TYPES.includes(question.answerType)
+    ? 'Some of your wording sounded unsure. Next time, state what you do know as plain fact, and mention any doubt once, at the end.'
+    : "We didn't catch much about your own actions or views. Next time, speak in the first person and say plainly what you did, decided or would choose.";
 }
 
-/** Addresses the weakest component of confidence. */
+/** Addresses the component of confidence that lost the most points. */
 export function createConfidenceTip(input: TipInput): string {
   const { content, speech } = input;
-  const [weakest] = [
-    { value: speech.fluency, createTip: createPauseTip },
-    { value: speech.expressiveness, createTip: createExpressivenessTip },
-    // `ownership` comes from the transcript, which is unusable for noisy audio.
-    ...(speech.isNoisy ? [] : [{ value: content.ownership, createTip: createOwnershipTip }]),
+  const minImprovedScore = computeConfidenceScore(speech, content) + MIN_CONFIDENCE_GAIN;
+  const [largestGain] = [
+    {
+      score: computeConfidenceScore({ ...speech, fluency: 1 }, content),
+      createTip: createPauseTip,
+    },
+    {
+      score: computeConfidenceScore({ ...speech, expressiveness: 1 }, content),
+      createTip: createExpressivenessTip,
+    },
+    { score: computeConfidenceScore(speech, { ownership: 1 }), createTip: createOwnershipTip },
   ]
-    .filter(({ value }) => value < MIN_STRONG_COMPONENT)
-    .sort((left, right) => left.value - right.value);
-  if (weakest) {
-    return weakest.createTip(input);
+    .filter(({ score }) => score >= minImprovedScore)
+    .sort((left, right) => right.score - left.score);
+  if (largestGain) {
+    return largestGain.createTip(input);
   }
   return speech.longPauses.length > 0
     ? createPauseTip(input)
