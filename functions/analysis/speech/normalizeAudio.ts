@@ -10,8 +10,8 @@ const MIN_ACTIVE_POWER_RATIO = 0.01;
 const TARGET_RMS = 1160;
 const ONSET_AMPLITUDE = 0.3 * TARGET_RMS;
 const MARGIN_SAMPLE_COUNT = 0.4 * SAMPLE_RATE_HZ;
-/** Uniform noise 53 dB below the signal. It masks digital silence and quantization error. */
-const DITHER_AMPLITUDE = 4.5;
+/** Uniform noise 44 dB below the signal. It masks digital silence and codec artifacts. */
+const DITHER_AMPLITUDE = 12;
 
 export interface NormalizedAudio {
   samples: Float32Array;

@@ -11,11 +11,20 @@ const SEARCH_STEP_SAMPLE_COUNT = 0.03 * SAMPLE_RATE_HZ;
 /** How far a boundary may move from an even split, as a share of the segment length. */
 const SEARCH_RADIUS_SHARE = 0.2;
 const MAX_SEARCH_RADIUS_SAMPLE_COUNT = 2.5 * SAMPLE_RATE_HZ;
+/**
+ * 1/64 s. Vosk adds a recognizer's earlier audio to word times, and prints six decimals. Multiples
+ * of this length add exactly, so the times do not depend on which recognizer decodes a segment.
+ */
+const ALIGNMENT_SAMPLE_COUNT = SAMPLE_RATE_HZ / 64;
 
 /** `endIndex` is exclusive. */
-export interface IndexRange {
+interface IndexRange {
   startIndex: number;
   endIndex: number;
+}
+
+function alignIndex(index: number): number {
+  return index - (index % ALIGNMENT_SAMPLE_COUNT);
 }
 
 /** The center of the quietest window within `radius` of `targetIndex`, favoring nearer windows. */
@@ -46,7 +55,7 @@ export function splitAtPauses(samples: Float32Array): IndexRange[] {
     index === 0 ? 0 : findPauseIndex(samples, index * segmentLength, radius),
   );
   return startIndices.map((startIndex, index) => ({
-    startIndex,
-    endIndex: startIndices[index + 1] ?? samples.length,
+    startIndex: alignIndex(startIndex),
+    endIndex: alignIndex(startIndices[index + 1] ?? samples.length),
   }));
 }

@@ -1,4 +1,6 @@
-export function computeSum(values: Iterable<number>): number {
+type NumberList = readonly number[] | Float32Array;
+
+export function computeSum(values: NumberList): number {
   let sum = 0;
   for (const value of values) {
     sum += value;
@@ -6,13 +8,32 @@ export function computeSum(values: Iterable<number>): number {
   return sum;
 }
 
+/** Applies `weights` to the `values` that start at `firstIndex`. */
+export function computeWeightedSum(
+  weights: Float64Array,
+  values: Float64Array,
+  firstIndex = 0,
+): number {
+  let sum = 0;
+  for (let index = 0; index < weights.length; index++) {
+    sum += weights[index]! * values[firstIndex + index]!;
+  }
+  return sum;
+}
+
 /** Returns 0 if `values` is empty. */
-export function computeMean(values: readonly number[]): number {
+export function computeMean(values: NumberList): number {
   return values.length === 0 ? 0 : computeSum(values) / values.length;
 }
 
+/** The population standard deviation. Returns 0 if `values` is empty. */
+export function computeStandardDeviation(values: NumberList): number {
+  const mean = computeMean(values);
+  return Math.sqrt(computeMean(values.map(value => (value - mean) ** 2)));
+}
+
 /** Interpolates linearly between ranks. Returns 0 if `values` is empty. */
-export function computeQuantile(values: readonly number[], probability: number): number {
+export function computeQuantile(values: NumberList, probability: number): number {
   const sorted = Float64Array.from(values).sort();
   const rank = probability * (sorted.length - 1);
   const lower = sorted[Math.floor(rank)] ?? 0;
@@ -20,9 +41,17 @@ export function computeQuantile(values: readonly number[], probability: number):
   return lower + (upper - lower) * (rank - Math.floor(rank));
 }
 
+export function computeMedian(values: NumberList): number {
+  return computeQuantile(values, 0.5);
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
 /** Maps `zeroAt` to 0 and `oneAt` to 1, linearly, and clamps the result to that range. */
 export function scaleToUnit(value: number, zeroAt: number, oneAt: number): number {
-  return Math.min(1, Math.max(0, (value - zeroAt) / (oneAt - zeroAt)));
+  return clampValue((value - zeroAt) / (oneAt - zeroAt), 0, 1);
 }
 
 const LEHMER_MULTIPLIER = 48_271;

@@ -20,9 +20,20 @@ export function sortSpans<Span extends TimeSpan>(spans: readonly Span[]): Span[]
   return spans.toSorted((left, right) => left.startSec - right.startSec);
 }
 
-/** The gap after each of `spans` but the last. `spans` is in time order. */
+/** The intervals between `spans` that none of them covers. `spans` is ordered by start time. */
 export function getGaps(spans: readonly TimeSpan[]): TimeSpan[] {
-  return spans
-    .slice(1)
-    .map((span, index) => ({ startSec: spans[index]!.endSec, endSec: span.startSec }));
+  const gaps: TimeSpan[] = [];
+  let coveredUntilSec = spans[0]?.endSec ?? 0;
+  for (const span of spans) {
+    if (span.startSec > coveredUntilSec) {
+      gaps.push({ startSec: coveredUntilSec, endSec: span.startSec });
+    }
+    coveredUntilSec = Math.max(coveredUntilSec, span.endSec);
+  }
+  return gaps;
+}
+
+/** From the start of the first of `spans` to the end of the last. `spans` must not be empty. */
+export function getEnclosingSpan(spans: readonly TimeSpan[]): TimeSpan {
+  return { startSec: spans[0]!.startSec, endSec: spans.at(-1)!.endSec };
 }

@@ -28,6 +28,8 @@ export interface VoskModel {
   createRecognizer(): Promise<Recognizer>;
 }
 
+type AsyncFunction<Result> = (...parameters: unknown[]) => Promise<Result>;
+
 interface VoskResult {
   result?: { word: string; start: number; end: number; conf: number }[];
 }
@@ -42,6 +44,18 @@ function parseWords(json: string): RecognizedWord[] {
   }));
 }
 
+/** Throws before the next chunk once `signal` is aborted. */
+export function* iterateChunks(
+  samples: Float32Array,
+  chunkLength: number,
+  signal?: AbortSignal,
+): Generator<Float32Array> {
+  for (let index = 0; index < samples.length; index += chunkLength) {
+    signal?.throwIfAborted();
+    yield samples.subarray(index, index + chunkLength);
+  }
+}
+
 export function getLibraryPath(platform: string, architecture: string): string {
   const libraryPath = LIBRARY_PATHS[`${platform}-${architecture}`];
   if (!libraryPath) {
@@ -53,8 +67,8 @@ export function getLibraryPath(platform: string, architecture: string): string {
 /** Loads a model with the settings in its own conf directory. It is never unloaded. */
 export async function loadVoskModel(modelDirectory: string): Promise<VoskModel> {
   const library = koffi.load(getLibraryPath(process.platform, process.arch));
-  const bindAsync = <Result>(prototype: string): ((...parameters: unknown[]) => Promise<Result>) =>
-    promisify(library.func(prototype).async);
+  const bindAsync = <Result>(prototype: string): AsyncFunction<Result> =>
+    promisify(library.func(prototype).async) as AsyncFunction<Result>;
   const setLogLevel = library.func('void vosk_set_log_level(int)');
   const setWordTimes = library.func('void vosk_recognizer_set_words(void*, int)');
   const createModel = bindAsync('void* vosk_model_new(const char*)');
