@@ -17,10 +17,12 @@ export interface FirebaseClientOptions {
 
 export function createFirebaseClients(options: FirebaseClientOptions): FirebaseClients {
   const app = initializeApp(options.firebaseOptions, options.appName);
+  // The SDK tells a region from a URL by whether `new URL` throws, and React Native's does not.
+  const functionsUrl = `https://${options.functionsRegion}-${app.options.projectId}.cloudfunctions.net`;
   return {
     auth: initializeAuth(app, { persistence: options.authPersistence }),
     firestore: getFirestore(app),
     realtimeFirestore: initializeFirestore(app, options.firestoreSettings),
-    functions: getFunctions(app, options.functionsRegion),
+    functions: getFunctions(app, functionsUrl),
   };
 }
