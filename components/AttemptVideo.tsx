@@ -1,5 +1,5 @@
 import { StyleService, useStyleSheet } from '@ui-kitten/components';
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 
@@ -32,6 +32,10 @@ export function AttemptVideo({ attempt, playback, label }: AttemptVideoProps): R
   const { data: posterUrl } = usePosterUrl(getPosterKey(attempt.userId, attempt.id));
   const isCurrent = playback.videoKey === attempt.videoKey;
 
+  // A list can unmount this video and mount it again, which must not restart it.
+  const handleUnmount = useEffectEvent(() => isCurrent && playback.stopPlayback());
+  useEffect(() => () => void handleUnmount(), []);
+
   if (isCurrent && playback.url) {
     return (
       <VideoFrame>
@@ -51,7 +55,7 @@ export function AttemptVideo({ attempt, playback, label }: AttemptVideoProps): R
         <Touchable
           aria-label={t('play_video', { label })}
           onPress={() => playback.playAttempt(attempt, 0)}
-          style={[layout.fill, layout.center]}
+          style={styles.poster}
         >
           {posterUrl ? (
             <Image source={{ uri: posterUrl }} resizeMode="cover" style={StyleSheet.absoluteFill} />
@@ -72,7 +76,9 @@ export function AttemptVideo({ attempt, playback, label }: AttemptVideoProps): R
 }
 
 const themedStyles = StyleService.create({
+  poster: { flex: 1, justifyContent: 'flex-end' },
   playButton: {
+    margin: 14,
     ...layout.center,
     width: 60,
     height: 60,

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { layout, PAGE_GUTTER } from '@/styles/layout';
 
@@ -12,7 +13,9 @@ import { Text } from './Text';
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyleSheet(themedStyles);
-  if (useIsOnline()) {
+  const isOnline = useIsOnline();
+  useAnnouncement(isOnline ? undefined : t('offline'));
+  if (isOnline) {
     return null;
   }
   return (

@@ -15,7 +15,6 @@ interface StatTileProps {
   caption?: string;
 }
 
-/** One of several equal tiles in a `layout.columns` row. */
 export function StatTile({ icon, label, value, caption }: StatTileProps): ReactNode {
   return (
     <Card accessible style={styles.tile}>
@@ -29,4 +28,4 @@ export function StatTile({ icon, label, value, caption }: StatTileProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({ tile: { flex: 1, gap: 2, padding: 14 } });
+const styles = StyleSheet.create({ tile: { flexGrow: 1, gap: 2, padding: 14 } });

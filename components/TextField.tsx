@@ -61,5 +61,5 @@ const themedStyles = StyleService.create({
     minWidth: 0,
     paddingHorizontal: 0,
   },
-  multilineInput: { minHeight: 132, paddingVertical: 14, textAlignVertical: 'top' },
+  multilineInput: { minHeight: 190, paddingVertical: 14, textAlignVertical: 'top' },
 });

@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 
 const WINDOW_HEIGHT_SHARE = 0.44;
+const MAX_HEIGHT = 420;
 
 /** The black, rounded area that holds a player or its poster. */
 export function VideoFrame({ style, ...props }: ViewProps): ReactNode {
   const styles = useStyleSheet(themedStyles);
-  const { height } = useWindowDimensions();
-  return (
-    <View {...props} style={[styles.frame, { height: height * WINDOW_HEIGHT_SHARE }, style]} />
-  );
+  const height = Math.min(MAX_HEIGHT, useWindowDimensions().height * WINDOW_HEIGHT_SHARE);
+  return <View {...props} style={[styles.frame, { height }, style]} />;
 }
 
 const themedStyles = StyleService.create({

@@ -12,7 +12,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import FileText from 'lucide-react-native/icons/file-text';
@@ -71,7 +70,6 @@ export const icons = {
   'circle-check': CircleCheck,
   'circle-dashed': CircleDashed,
   'cloud-upload': CloudUpload,
-  'external-link': ExternalLink,
   eye: Eye,
   'eye-off': EyeOff,
   'file-text': FileText,

@@ -50,7 +50,12 @@ export interface MediaFile {
 }
 
 export interface MediaStore {
-  put(key: string, file: MediaFile, onProgress: ProgressListener): Promise<void>;
+  put(
+    key: string,
+    file: MediaFile,
+    onProgress: ProgressListener,
+    signal?: AbortSignal,
+  ): Promise<void>;
   /** Rejects with reason `notFound` if `key` is missing. */
   getUrl(key: string): Promise<string>;
   delete(key: string): Promise<void>;

@@ -18,6 +18,7 @@ export interface AttemptPlayback {
   hasPlayerError: boolean;
   playerRef: RefObject<VideoPlayerHandle | null>;
   playAttempt(attempt: Attempt, positionSec: number): void;
+  stopPlayback(): void;
   handlePlayerError(): void;
 }
 
@@ -60,6 +61,7 @@ export function useAttemptPlayback(): AttemptPlayback {
     hasPlayerError,
     playerRef,
     playAttempt,
+    stopPlayback: reset,
     handlePlayerError: () => setHasPlayerError(true),
   };
 }

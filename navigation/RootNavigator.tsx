@@ -2,9 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 
-import { QueryFallback } from '@/components/QueryFallback';
 import { Screen } from '@/components/Screen';
-import { ScrollBody } from '@/components/ScrollBody';
 import { useUserQuery } from '@/hooks/queries/user';
 import { createQueryClient } from '@/hooks/session/queryClient';
 import { SessionContext } from '@/hooks/session/useSession';
@@ -12,6 +10,7 @@ import { useSessionState } from '@/hooks/session/useSessionState';
 import { useColors } from '@/hooks/useColors';
 import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
 import { OnboardingScreen } from '@/src/onboarding/OnboardingScreen';
+import { ProfileLoadingScreen } from '@/src/profile/ProfileLoadingScreen';
 
 import { AuthStack } from './AuthStack';
 import { MainStack } from './MainStack';
@@ -26,13 +25,7 @@ function ThemedNavigationContainer({ children }: { children: ReactNode }): React
 function SignedInRoutes(): ReactNode {
   const userQuery = useUserQuery();
   if (userQuery.data === undefined) {
-    return (
-      <Screen>
-        <ScrollBody>
-          <QueryFallback query={userQuery} />
-        </ScrollBody>
-      </Screen>
-    );
+    return <ProfileLoadingScreen query={userQuery} />;
   }
   return userQuery.data ? <MainStack /> : <OnboardingScreen />;
 }

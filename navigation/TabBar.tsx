@@ -2,7 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { StyleService, useStyleSheet } from '@ui-kitten/components';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
@@ -20,6 +20,8 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
   Profile: 'user-round',
 };
 const MIN_BOTTOM_MARGIN = 12;
+/** iOS has no accessibility trait for a tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +38,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
     return (
       <Touchable
         key={route.key}
-        role="tab"
+        role={TAB_ROLE}
         aria-selected={isSelected}
         onPress={handlePress}
         style={[styles.tab, isSelected && styles.selectedTab]}

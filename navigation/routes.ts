@@ -3,11 +3,11 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { MockInterview } from '@/domain/mockInterview';
 import type { PortfolioText } from '@/domain/portfolio';
-import type { Category, Question } from '@/domain/question';
+import type { Question } from '@/domain/question';
 
 export type TabRoutes = {
   Home: undefined;
-  Library: { category: Category } | undefined;
+  Library: { shouldClearFilters: true } | undefined;
   Portfolio: undefined;
   Profile: undefined;
 };

@@ -21,12 +21,9 @@ import { callFunction, fetchDocument, sendRequest, type UserContext } from './re
 
 export const ATTEMPT_PAGE_SIZE = 20;
 
-/** Which of the user's own attempts a list shows. */
-export interface AttemptFilter {
-  questionId?: string;
-  /** Only scored attempts, best first. */
-  isScored?: boolean;
-}
+/** Which of the user's own attempts a list shows. `isScored` also sorts best first. */
+export type AttemptFilter =
+  { questionId?: string; isScored?: never } | { questionId?: never; isScored: true };
 
 function getAttemptReference({ firebase }: UserContext, attemptId: string): DocumentReference {
   return doc(firebase.firestore, 'attempts', attemptId);

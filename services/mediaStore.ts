@@ -19,8 +19,13 @@ export async function uploadToTarget(
   target: CallableResponses['createUploadTarget'],
   file: MediaFile,
   onProgress: ProgressListener,
+  signal?: AbortSignal,
 ): Promise<void> {
+  if (signal?.aborted) {
+    throw new ServiceError('unknown', 'signal was aborted before the upload started');
+  }
   const controller = new AbortController();
+  signal?.addEventListener('abort', () => controller.abort());
   const slowestTransferMs = (file.sizeBytes / MIN_UPLOAD_BYTES_PER_SECOND) * SECOND_MS;
   let timerId = setTimeout(() => controller.abort(), UPLOAD_STALL_TIMEOUT_MS + slowestTransferMs);
 
@@ -55,14 +60,14 @@ interface MediaStoreOptions {
 
 export function createMediaStore({ functions, fileSystem }: MediaStoreOptions): MediaStore {
   return {
-    async put(key, file, onProgress) {
+    async put(key, file, onProgress, signal) {
       const { contentType, sizeBytes } = file;
       const target = await callFunction(functions, 'createUploadTarget', {
         key,
         contentType,
         sizeBytes,
       });
-      await uploadToTarget(fileSystem, target, file, onProgress);
+      await uploadToTarget(fileSystem, target, file, onProgress, signal);
     },
     async getUrl(key) {
       const { url } = await callFunction(functions, 'getMediaUrl', { key });

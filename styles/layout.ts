@@ -11,8 +11,6 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   tightRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   topAlignedRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
-  /** Children share the height of the tallest. */
-  columns: { flexDirection: 'row', gap: CARD_GAP },
   wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
   stack: { gap: CARD_GAP },
   tightStack: { gap: 4 },

@@ -13,3 +13,11 @@ global.fetch = (input, options) => {
   request.headers.set('Connection', 'close');
   return nodeFetch(request);
 };
+
+// React Query keeps unused data for minutes, and those timers must not keep Jest running.
+require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout,
+  clearInterval,
+});

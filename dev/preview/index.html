@@ -37,6 +37,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on. */
+      div:has(> input[role='switch']) > div:nth-child(2) {
+        background-color: #fff !important;
+      }
     </style>
   </head>
   <body>

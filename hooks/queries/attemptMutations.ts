@@ -8,6 +8,7 @@ import { useSession } from '../session/useSession';
 import { attemptKeys } from './attempts';
 import { feedbackKeys } from './feedback';
 import { portfolioKeys } from './portfolio';
+import { discardRecording } from './recordings';
 import type { Mutation } from './types';
 import { userKeys } from './user';
 
@@ -80,7 +81,9 @@ export function useDeleteAttempt(): Mutation<string> {
         await deleteAttempt(session, attemptId);
         applyAttemptChange(session.queryClient, attemptId, null);
       }
-      await session.recordings.remove(attemptId);
+      if (recording) {
+        await discardRecording(session, recording);
+      }
     },
   });
 }

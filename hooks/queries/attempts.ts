@@ -20,7 +20,7 @@ import { CACHED, PINNED } from '../session/queryClient';
 import { useSession } from '../session/useSession';
 import type { PagedQuery } from './types';
 
-/** Only attempts recorded on this phone have a listener. Polling covers the others. */
+/** Covers attempts from another phone, which have no listener, and a listener that has failed. */
 const ANALYSIS_POLL_INTERVAL_MS = 10 * SECOND_MS;
 
 export const attemptKeys = {
@@ -44,7 +44,9 @@ export function useAttempt(attemptId: string): UseQueryResult<Attempt | null> {
     queryKey: attemptKeys.getDetailKey(attemptId),
     queryFn: () => fetchAttempt(session, attemptId),
     refetchInterval: ({ state }) =>
-      state.data && isAnalysisRunning(state.data) ? ANALYSIS_POLL_INTERVAL_MS : false,
+      state.data?.status === 'scored' || state.data?.status === 'failed'
+        ? false
+        : ANALYSIS_POLL_INTERVAL_MS,
   });
 }
 

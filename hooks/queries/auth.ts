@@ -4,7 +4,6 @@ import { useStore } from 'zustand';
 import { useDependencies } from '@/dependencies';
 import type { CallableRequest } from '@/domain/callables';
 import {
-  deleteAccount,
   requestCode,
   signInWithCode,
   signInWithPassword,
@@ -12,7 +11,8 @@ import {
   type PasswordCredentials,
 } from '@/services/authService';
 
-import { useSession, type Session } from '../session/useSession';
+import { deleteAccountAndLocalData } from '../session/accountDeletion';
+import { useSession } from '../session/useSession';
 import type { Mutation } from './types';
 
 export function useRequestCode(): Mutation<string> {
@@ -30,24 +30,20 @@ export function useSignInWithPassword(): Mutation<PasswordCredentials> {
   return useMutation({ mutationFn: credentials => signInWithPassword(firebase, credentials) });
 }
 
-async function endSession(session: Session): Promise<void> {
-  await session.deleteLocalData();
-  await signOutAccount(session.firebase);
-}
-
 export function useSignOut(): Mutation {
-  const session = useSession();
-  return useMutation({ mutationFn: () => endSession(session) });
-}
-
-export function useDeleteAccount(): Mutation {
   const session = useSession();
   return useMutation({
     async mutationFn() {
-      await deleteAccount(session.firebase);
-      await endSession(session);
+      await session.deleteLocalData();
+      await signOutAccount(session.firebase);
     },
   });
+}
+
+export function useDeleteAccount(): Mutation {
+  const dependencies = useDependencies();
+  const session = useSession();
+  return useMutation({ mutationFn: () => deleteAccountAndLocalData(dependencies, session) });
 }
 
 /** Whether signing out now would lose a profile or portfolio edit. */

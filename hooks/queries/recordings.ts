@@ -74,15 +74,18 @@ export function useSendRecording(): Mutation<Recording> {
   });
 }
 
-/** Deletes a recording that was never sent. In a mock interview, this uses the question's retake. */
+/** Deletes the recording from the phone. In a mock interview, this uses the question's retake. */
+export async function discardRecording(
+  session: Session,
+  { attemptId, mockInterviewId, questionId }: Recording,
+): Promise<void> {
+  if (mockInterviewId) {
+    await markQuestionRetaken(session, mockInterviewId, questionId);
+  }
+  await session.recordings.remove(attemptId);
+}
+
 export function useDiscardRecording(): Mutation<Recording> {
   const session = useSession();
-  return useMutation({
-    async mutationFn({ attemptId, mockInterviewId, questionId }) {
-      if (mockInterviewId) {
-        await markQuestionRetaken(session, mockInterviewId, questionId);
-      }
-      await session.recordings.remove(attemptId);
-    },
-  });
+  return useMutation({ mutationFn: recording => discardRecording(session, recording) });
 }

@@ -11,6 +11,7 @@ import { createUploadQueue } from '@/services/sync/uploadQueue';
 import { openWriteQueue } from '@/services/sync/writeQueue';
 
 import { applyAttemptChange } from '../queries/attemptMutations';
+import { attemptKeys } from '../queries/attempts';
 import { writeMockInterview } from '../queries/mockInterviews';
 import { writePortfolioText } from '../queries/portfolio';
 import { writeProfileChanges } from '../queries/user';
@@ -22,7 +23,7 @@ export async function openSession(
   dependencies: Dependencies,
   { userId, email }: Account,
 ): Promise<Session> {
-  const { clock, fileSystem, firebase, keyValueStore, mediaStore } = dependencies;
+  const { clock, fileSystem, firebase, keyValueStore, mediaStore, wakeLock } = dependencies;
   const context = { clock, fileSystem, firebase, mediaStore, userId };
   const storage = createUserStorage(keyValueStore, userId);
   const queryClient = await openPersistentQueryClient(storage);
@@ -41,7 +42,12 @@ export async function openSession(
         writeMockInterview(context, queryClient, interview),
       ),
     ]);
-  const uploadQueue = createUploadQueue(context, recordings);
+  const uploadQueue = createUploadQueue(context, {
+    recordings,
+    wakeLock,
+    onRequested: attemptId =>
+      queryClient.invalidateQueries({ queryKey: attemptKeys.getDetailKey(attemptId) }),
+  });
   const analysisWatcher = createAnalysisWatcher(context, recordings, (attemptId, attempt) =>
     applyAttemptChange(queryClient, attemptId, attempt),
   );

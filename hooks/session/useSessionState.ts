@@ -5,6 +5,7 @@ import { AppState } from 'react-native';
 import { useDependencies } from '@/dependencies';
 import { subscribeToAccount, type Account } from '@/services/authService';
 
+import { finishAccountDeletion } from './accountDeletion';
 import { openSession } from './openSession';
 import type { Session } from './useSession';
 
@@ -58,6 +59,12 @@ export function useSessionState(): SessionState {
       sessionPromise.then(openedSession => openedSession.close(), console.warn);
     };
   }, [dependencies, userId, email]);
+
+  useEffect(() => {
+    if (account === null) {
+      finishAccountDeletion(dependencies).catch(console.warn);
+    }
+  }, [account, dependencies]);
 
   useSyncTriggers(session);
 

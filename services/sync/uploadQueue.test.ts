@@ -10,7 +10,7 @@ import { createUploadQueue } from './uploadQueue';
 
 jest.mock('../attemptService');
 
-let fileSystem, mediaStore, queue, recordings;
+let fileSystem, mediaStore, queue, recordings, wakeLock;
 
 beforeEach(async () => {
   jest.resetAllMocks();
@@ -28,9 +28,10 @@ beforeEach(async () => {
     state: 'recorded',
     failedRunId: null,
   });
+  wakeLock = { acquire: jest.fn(() => jest.fn()) };
   queue = createUploadQueue(
     { userId: 'ada', clock: createFakeClock(0), fileSystem, mediaStore },
-    recordings,
+    { recordings, wakeLock, onRequested: async () => {} },
   );
 });
 
@@ -84,4 +85,22 @@ test('a recording deleted while its attempt is being created leaves no attempt',
   await sendRecording();
 
   expect(deleteAttempt).toHaveBeenCalledWith(expect.anything(), 'attempt');
+});
+
+test('deleting a recording aborts its upload', async () => {
+  mediaStore.put.mockReturnValue(new Promise(() => {}));
+  await sendRecording();
+
+  await recordings.remove('attempt');
+
+  const [, , , signal] = mediaStore.put.mock.calls[0];
+  expect(signal.aborted).toBe(true);
+});
+
+test('the wake lock of an upload is released when it fails', async () => {
+  mediaStore.put.mockRejectedValue(new Error('Connection reset'));
+
+  await sendRecording();
+
+  expect(wakeLock.acquire.mock.results[0].value).toHaveBeenCalled();
 });

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { WakeLock } from '@/dependencies/system';
 import { MAX_VIDEO_BYTES } from '@/domain/limits';
 import { getUploadKey, RECORDING_CONTENT_TYPE } from '@/domain/mediaKeys';
 import { isAwaitingSubmission, type Recording } from '@/domain/recording';
@@ -19,7 +20,17 @@ export interface UploadQueue extends RetryQueue {
   resubmit(attemptId: string, failedRunId: string | null): Promise<void>;
 }
 
-export function createUploadQueue(context: UserContext, recordings: RecordingStore): UploadQueue {
+interface UploadQueueOptions {
+  recordings: RecordingStore;
+  wakeLock: WakeLock;
+  /** Awaited after the server has accepted a request, before the recording is `submitted`. */
+  onRequested(attemptId: string): Promise<void>;
+}
+
+export function createUploadQueue(
+  context: UserContext,
+  { recordings, wakeLock, onRequested }: UploadQueueOptions,
+): UploadQueue {
   const progress = createStore<Record<string, number | undefined>>(() => ({}));
 
   async function uploadRecording(recording: Recording): Promise<void> {
@@ -35,11 +46,26 @@ export function createUploadQueue(context: UserContext, recordings: RecordingSto
     if (sizeBytes > MAX_VIDEO_BYTES) {
       throw new ServiceError('fileTooLarge', `sizeBytes ${sizeBytes} exceeds ${MAX_VIDEO_BYTES}`);
     }
-    await context.mediaStore.put(
-      getUploadKey(context.userId, attemptId),
-      { path, sizeBytes, contentType: RECORDING_CONTENT_TYPE },
-      share => progress.setState({ [attemptId]: share }),
-    );
+
+    const controller = new AbortController();
+    const unsubscribe = recordings.records.subscribe(records => {
+      if (!records[attemptId]) {
+        controller.abort();
+      }
+    });
+    // iOS suspends the transfer when the display locks.
+    const releaseWakeLock = wakeLock.acquire();
+    try {
+      await context.mediaStore.put(
+        getUploadKey(context.userId, attemptId),
+        { path, sizeBytes, contentType: RECORDING_CONTENT_TYPE },
+        share => progress.setState({ [attemptId]: share }),
+        controller.signal,
+      );
+    } finally {
+      releaseWakeLock();
+      unsubscribe();
+    }
     await recordings.update(attemptId, { state: 'uploaded' });
   }
 
@@ -76,6 +102,7 @@ export function createUploadQueue(context: UserContext, recordings: RecordingSto
       }
       await requestAnalysis(attemptId);
     }
+    await onRequested(attemptId);
     await recordings.update(attemptId, { state: 'submitted' });
   }
 

@@ -27,7 +27,6 @@ export function CodeInput({ code, onChange }: CodeInputProps): ReactNode {
       </View>
       <TextInput
         autoFocus
-        caretHidden
         aria-label={t('code.label')}
         autoComplete="one-time-code"
         inputMode="numeric"

@@ -1,17 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
+import { Columns } from '@/components/Columns';
 import { StatTile } from '@/components/StatTile';
 import type { Feedback } from '@/domain/feedback';
 import { MAX_IDEAL_WPM, MIN_IDEAL_WPM } from '@/domain/scores';
-import { layout } from '@/styles/layout';
 
 export function DeliveryTiles({ feedback }: { feedback: Feedback }): ReactNode {
   const { t } = useTranslation('feedback');
   const fillerExamples = feedback.fillerExamples.map(text => t('quoted', { text })).join(', ');
   return (
-    <View style={layout.columns}>
+    <Columns>
       <StatTile
         icon="gauge"
         label={t('speaking_pace')}
@@ -24,6 +23,6 @@ export function DeliveryTiles({ feedback }: { feedback: Feedback }): ReactNode {
         value={String(feedback.fillerCount)}
         caption={fillerExamples || t('no_fillers')}
       />
-    </View>
+    </Columns>
   );
 }

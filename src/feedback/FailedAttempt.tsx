@@ -6,10 +6,12 @@ import { ErrorNotice, OfflineHint } from '@/components/Notice';
 import { ScreenFooter } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
 import { StatusView } from '@/components/StatusView';
+import { Text } from '@/components/Text';
 import { isRetryableFailure, type Attempt } from '@/domain/attempt';
 import { MAX_VIDEO_BYTES, MAX_VIDEO_SECONDS, MEGABYTE, MIN_ANSWER_SECONDS } from '@/domain/limits';
 import type { Recording } from '@/domain/recording';
 import { useRetryAnalysis } from '@/hooks/queries/attemptMutations';
+import { useQuestionText } from '@/hooks/queries/questions';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { RecordingPlayer } from '@/src/practice/RecordingPlayer';
@@ -30,6 +32,7 @@ interface FailedAttemptProps {
 export function FailedAttempt({ attempt, recording }: FailedAttemptProps): ReactNode {
   const { t } = useTranslation(['feedback', 'common', 'practice']);
   const isOnline = useIsOnline();
+  const questionText = useQuestionText(attempt.questionId);
   const retryAnalysis = useRetryAnalysis();
   const reason = attempt.failureReason ?? 'internal';
   const title = t(`failure.${reason}.title`);
@@ -38,6 +41,7 @@ export function FailedAttempt({ attempt, recording }: FailedAttemptProps): React
   return (
     <>
       <ScrollBody>
+        <Text variant="title">{questionText}</Text>
         <StatusView
           illustration="problem"
           title={title}

@@ -30,12 +30,10 @@ function AttemptState({ attempt: storedAttempt, recording }: AttemptStateProps):
   if (attempt.status === 'scored') {
     return <ScoredAttempt attempt={attempt} />;
   }
-  // The server has accepted the request, but its new run has not reached the phone yet.
-  const isRunPending = recording?.failedRunId === attempt.analysisRunId;
-  if (attempt.status === 'failed' && !isRunPending) {
+  if (attempt.status === 'failed') {
     return <FailedAttempt attempt={attempt} recording={recording} />;
   }
-  if (attempt.status === 'recorded' && !isRunPending) {
+  if (attempt.status === 'recorded' && !recording) {
     return (
       <StatusView
         illustration="camera"

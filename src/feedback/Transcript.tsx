@@ -23,6 +23,7 @@ function capitalizeWord(text: string, index: number): string {
   return needsCapital ? text.charAt(0).toUpperCase() + text.slice(1) : text;
 }
 
+/** Words have no role, because VoiceOver would stop at each as a link. */
 function Paragraph({ words, onSeek }: SeekProps & { words: TranscriptWord[] }): ReactNode {
   const { t } = useTranslation('feedback');
   const styles = useStyleSheet(themedStyles);
@@ -42,12 +43,20 @@ function Paragraph({ words, onSeek }: SeekProps & { words: TranscriptWord[] }): 
       <Text variant="paragraph">
         {words.map(({ followingPause: pause, ...word }, index) => (
           <Fragment key={index}>
-            <Span onPress={() => onSeek(word.startSec)} style={word.isFiller && styles.filler}>
+            <Span
+              accessibilityRole="none"
+              onPress={() => onSeek(word.startSec)}
+              style={word.isFiller && styles.filler}
+            >
               {capitalizeWord(word.text, index)}
             </Span>{' '}
             {pause && (
               <>
-                <Span onPress={() => onSeek(pause.startSec)} style={styles.pause}>
+                <Span
+                  accessibilityRole="none"
+                  onPress={() => onSeek(pause.startSec)}
+                  style={styles.pause}
+                >
                   {t('transcript.pause', { seconds: Math.round(pause.endSec - pause.startSec) })}
                 </Span>{' '}
               </>

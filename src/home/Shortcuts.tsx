@@ -4,12 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { TouchableCard } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { Icon } from '@/components/Icon';
 import { Caption, Text } from '@/components/Text';
 import type { IconName } from '@/constants/icons';
 import { findNextQuestionIndex } from '@/domain/mockInterview';
 import { useUnfinishedInterview } from '@/hooks/queries/mockInterviews';
-import { layout } from '@/styles/layout';
 
 interface ShortcutProps {
   icon: IconName;
@@ -35,7 +35,7 @@ export function Shortcuts(): ReactNode {
   const navigation = useNavigation();
   const progress = useUnfinishedInterview();
   return (
-    <View style={layout.columns}>
+    <Columns>
       <Shortcut
         icon="messages-square"
         title={t('mock_interview')}
@@ -56,8 +56,8 @@ export function Shortcuts(): ReactNode {
         subtitle={t('progress_description')}
         onPress={() => navigation.navigate('Progress')}
       />
-    </View>
+    </Columns>
   );
 }
 
-const styles = StyleSheet.create({ shortcut: { flex: 1, gap: 8, padding: 14 } });
+const styles = StyleSheet.create({ shortcut: { flexGrow: 1, gap: 8, padding: 14 } });

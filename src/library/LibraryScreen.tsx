@@ -55,8 +55,8 @@ export function LibraryScreen({ route }: BottomTabScreenProps<TabRoutes, 'Librar
   );
 
   useEffect(() => {
-    if (route.params) {
-      setFilter({ ...EMPTY_QUESTION_FILTER, category: route.params.category });
+    if (route.params?.shouldClearFilters) {
+      setFilter(EMPTY_QUESTION_FILTER);
     }
   }, [route.params]);
 

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { Columns } from '@/components/Columns';
 import { Icon } from '@/components/Icon';
 import { NavigationCard } from '@/components/NavigationCard';
 import { Notice } from '@/components/Notice';
@@ -69,7 +70,7 @@ export function QuestionOverview({ question }: { question: Question }): ReactNod
         />
         {narration.hasFailed && <Notice tone="danger" message={t('common:narration_failed')} />}
       </Card>
-      <View style={layout.columns}>
+      <Columns>
         <StatTile
           icon="timer"
           label={t('prep_time')}
@@ -80,7 +81,7 @@ export function QuestionOverview({ question }: { question: Question }): ReactNod
           label={t('answer_time')}
           value={formatDuration(question.maxAnswerSeconds)}
         />
-      </View>
+      </Columns>
       <KeyPointsCard question={question} />
       {question.category !== 'Personal' && (
         <NavigationCard

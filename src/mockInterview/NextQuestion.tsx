@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Meter } from '@/components/Meter';
 import { ErrorNotice, Notice } from '@/components/Notice';
@@ -17,7 +17,6 @@ import { findNextQuestionIndex, type InterviewProgress } from '@/domain/mockInte
 import { useEndMockInterview, useSkipInterviewQuestion } from '@/hooks/queries/mockInterviews';
 import { useQuestion } from '@/hooks/queries/questions';
 import { useRecordings } from '@/hooks/queries/recordings';
-import { layout } from '@/styles/layout';
 
 /** The pause before each question. The question's text stays hidden until Record asks it. */
 export function NextQuestion({ progress }: { progress: InterviewProgress }): ReactNode {
@@ -87,7 +86,7 @@ export function NextQuestion({ progress }: { progress: InterviewProgress }): Rea
           message={t(questionIndex === 0 ? 'first_question_message' : 'next_question_message')}
         />
         {question ? (
-          <View style={layout.columns}>
+          <Columns>
             <StatTile
               icon="timer"
               label={t('library:prep_time')}
@@ -98,7 +97,7 @@ export function NextQuestion({ progress }: { progress: InterviewProgress }): Rea
               label={t('library:answer_time')}
               value={formatDuration(question.maxAnswerSeconds)}
             />
-          </View>
+          </Columns>
         ) : (
           <Notice message={t('question_unavailable')} />
         )}

@@ -29,7 +29,7 @@ export function OnboardingScreen(): ReactNode {
           message={t('onboarding.resume_added', { fileName: parsedResume.fileName })}
         />
       )}
-      {!parsedResume && !upload.transfer && (
+      {!parsedResume && !upload.mutation.isPending && (
         <NavigationCard
           icon="upload"
           title={t('onboarding.add_resume')}

@@ -50,6 +50,17 @@ export function RecordScreen({ navigation, route }: MainScreenProps<'Record'>): 
     }
   }, [navigation, state]);
 
+  // A mock interview allows one retake, which only Review offers.
+  const leaveMode = mockInterviewId ? 'stop' : 'discard';
+  function confirmLeave(action: NavigationAction): void {
+    if (leaveMode === 'stop') {
+      recorder.dispatch({ type: 'stopRequested' });
+    } else {
+      recorder.discard();
+      navigation.dispatch(action);
+    }
+  }
+
   if (state.phase === 'permissionDenied') {
     return (
       <RecorderProblem
@@ -87,14 +98,11 @@ export function RecordScreen({ navigation, route }: MainScreenProps<'Record'>): 
       {blockedAction && isCapturing(state) && (
         <ConfirmSheet
           isDestructive
-          title={t('discard.title')}
-          message={t('still_recording')}
-          confirmLabel={t('discard.confirm')}
+          title={t(`leave.${leaveMode}.title`)}
+          message={t(`leave.${leaveMode}.message`)}
+          confirmLabel={t(`leave.${leaveMode}.confirm`)}
           cancelLabel={t('keep_recording')}
-          onConfirm={() => {
-            recorder.discard();
-            navigation.dispatch(blockedAction);
-          }}
+          onConfirm={() => confirmLeave(blockedAction)}
           onClose={() => setBlockedAction(null)}
         />
       )}

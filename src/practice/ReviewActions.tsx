@@ -1,9 +1,9 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Button } from '@/components/Button';
+import { Columns } from '@/components/Columns';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { ErrorNotice, OfflineHint } from '@/components/Notice';
 import { ScreenFooter } from '@/components/Screen';
@@ -12,7 +12,6 @@ import { useUnfinishedInterview } from '@/hooks/queries/mockInterviews';
 import { useQuestion } from '@/hooks/queries/questions';
 import { useDiscardRecording, useSendRecording } from '@/hooks/queries/recordings';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { layout } from '@/styles/layout';
 
 export function ReviewActions({ recording }: { recording: Recording }): ReactNode {
   const { attemptId, mockInterviewId, questionId } = recording;
@@ -69,14 +68,13 @@ export function ReviewActions({ recording }: { recording: Recording }): ReactNod
       ) : (
         <>
           <OfflineHint message={t('offline_hint')} />
-          <View style={layout.columns}>
+          <Columns>
             <Button
               variant="solid"
               label={t('get_feedback')}
               isDisabled={!isOnline}
               isLoading={isOnline && isSending}
               onPress={sendAndOpenFeedback}
-              style={layout.fill}
             />
             {!isOnline && (
               <Button
@@ -84,25 +82,22 @@ export function ReviewActions({ recording }: { recording: Recording }): ReactNod
                 label={t('save_for_later')}
                 isLoading={isSending}
                 onPress={sendAndClose}
-                style={layout.fill}
               />
             )}
-          </View>
-          <View style={layout.columns}>
+          </Columns>
+          <Columns>
             <Button
               icon="trash-2"
               label={t('discard.label')}
               onPress={() => setConfirmation('discard')}
-              style={layout.fill}
             />
             <Button
               icon="rotate-ccw"
               label={t('retake')}
               isDisabled={!question}
               onPress={() => setConfirmation('replace')}
-              style={layout.fill}
             />
-          </View>
+          </Columns>
         </>
       )}
       {confirmation && (

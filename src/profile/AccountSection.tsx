@@ -4,37 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { RowGroup } from '@/components/Card';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { LinkRow } from '@/components/ListRow';
-import { Notice } from '@/components/Notice';
-import { isPendingUpload } from '@/domain/recording';
-import { useDeleteAccount, useHasUnsentEdits, useSignOut } from '@/hooks/queries/auth';
-import { useRecordings } from '@/hooks/queries/recordings';
+import { useDeleteAccount } from '@/hooks/queries/auth';
 
-function SignOutSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { t } = useTranslation('profile');
-  const signOut = useSignOut();
-  const pendingUploadCount = useRecordings().filter(isPendingUpload).length;
-  const hasUnsentEdits = useHasUnsentEdits();
-  const losesData = pendingUploadCount > 0 || hasUnsentEdits;
-  return (
-    <ConfirmSheet
-      title={t('sign_out.title')}
-      message={t('sign_out.message')}
-      confirmLabel={t(losesData ? 'sign_out.confirm_with_loss' : 'sign_out.confirm')}
-      isDestructive={losesData}
-      mutation={signOut}
-      onConfirm={signOut.mutate}
-      onClose={onClose}
-    >
-      {pendingUploadCount > 0 && (
-        <Notice
-          tone="warning"
-          message={t('sign_out.pending_uploads', { count: pendingUploadCount })}
-        />
-      )}
-      {hasUnsentEdits && <Notice tone="warning" message={t('sign_out.unsent_edits')} />}
-    </ConfirmSheet>
-  );
-}
+import { SignOutSheet } from './SignOutSheet';
 
 function DeleteAccountSheet({ onClose }: { onClose(): void }): ReactNode {
   const { t } = useTranslation('profile');

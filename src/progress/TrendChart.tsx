@@ -12,6 +12,7 @@ import { useColors } from '@/hooks/useColors';
 import { layout } from '@/styles/layout';
 
 const CHART_HEIGHT = 160;
+const Y_AXIS_WIDTH = 24;
 const MAX_POINT_COUNT = 30;
 
 interface TrendChartProps {
@@ -53,6 +54,7 @@ export function TrendChart({
         max: Math.max(axisRange[1], highest),
         nice: true,
       }}
+      yAxisLabelWidth={Y_AXIS_WIDTH}
       labelStrategy="hide"
       legend={false}
       showDots

@@ -41,7 +41,7 @@ export function ParsedResume({
   function openPersonalQuestions(): void {
     navigation.navigate(
       'Tabs',
-      { screen: 'Library', params: { category: 'Personal' } },
+      { screen: 'Library', params: { shouldClearFilters: true } },
       { pop: true },
     );
   }
@@ -113,6 +113,7 @@ export function ParsedResume({
           title={t('replace.title')}
           message={`${removalMessage} ${t('replace.message')}`}
           confirmLabel={t('replace.confirm')}
+          mutation={{ isPending: upload.mutation.isPending, error: null }}
           onConfirm={() =>
             upload.mutation.mutate(undefined, { onSettled: () => setConfirmation(null) })
           }

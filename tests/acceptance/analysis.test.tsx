@@ -89,7 +89,7 @@ test('the result reaches Home after the user leaves Feedback, and the recording 
   await pressButton('Back');
   await openTab('Home');
 
-  expect(await screen.findByText(/Private$/)).toBeVisible();
+  expect(await screen.findByText(/Scored$/)).toBeVisible();
   await waitFor(() => expect(phone.listFiles()).toEqual([]));
 });
 

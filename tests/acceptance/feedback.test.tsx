@@ -73,7 +73,7 @@ test('the change is from the previous attempt at the same question', async () =>
     { feedback: { overall: 72 } },
   ]);
 
-  expect(await screen.findByText('Up 12 on your last try')).toBeVisible();
+  expect(await screen.findByText('Up 12 from your last try')).toBeVisible();
 });
 
 test('a change within measurement noise is not shown as a gain', async () => {

@@ -108,6 +108,19 @@ test('each question has one retake', async () => {
   expect(screen.getByRole('button', { name: 'Retake used' })).toBeDisabled();
 });
 
+test('leaving while recording leads to Review, so it gives no extra retake', async () => {
+  await launchSignedIn();
+  await startInterview();
+  await pressButton('Start question 1');
+  await pressButton('Skip and record now');
+  await screen.findByText('Recording');
+
+  await pressButton('Close');
+  await pressButton('Stop and review');
+
+  expect(await screen.findByText('Retake (1 left)')).toBeVisible();
+});
+
 test('a summary reopened from the history shows the mean score', async () => {
   await openPastSummary();
 

@@ -23,7 +23,7 @@ test('acceptance check 11: an offline recording survives a restart and uploads o
   expect(await screen.findByTestId('pending-upload')).toHaveTextContent(/Recorded/);
   await phone.setOnline(true);
 
-  expect(await screen.findByText(/Private$/)).toBeVisible();
+  expect(await screen.findByText(/Scored$/)).toBeVisible();
   expect(await countFeedbackRequests(account)).toBe(1);
 });
 

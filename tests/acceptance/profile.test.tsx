@@ -100,7 +100,7 @@ test('Sign out warns about a pending upload', async () => {
 
   await pressButton('Sign out');
 
-  expect(screen.getByText(/1 recording hasn't been uploaded/)).toBeVisible();
+  expect(screen.getByText(/1 recording on this phone has no feedback yet/)).toBeVisible();
 });
 
 test('signing out removes the files and records of the account from the phone', async () => {
@@ -134,4 +134,21 @@ test('deleting the account removes it from the server and the phone', async () =
   expect(await readDocument(`users/${account.userId}`)).toBeUndefined();
   expect(phone.listFiles()).toEqual([]);
   expect(await phone.dumpStorage()).not.toContain(account.userId);
+});
+
+test('a deletion whose response is lost clears the phone at the next launch', async () => {
+  const { phone } = await launchWithLocalData();
+  await openTab('Profile');
+  const sendRequest = fetch.getMockImplementation();
+  fetch.mockImplementation(async (url, options) => {
+    const response = await sendRequest(url, options);
+    return /deleteAccount/.test(url) ? Promise.reject(new TypeError('Connection reset')) : response;
+  });
+  await pressButton('Delete account');
+  await pressButton('Delete everything');
+  await screen.findByText(/We couldn't reach Rehearsa/);
+
+  await phone.launchApp();
+
+  await waitFor(() => expect(phone.listFiles()).toEqual([]));
 });

@@ -135,6 +135,17 @@ test('a password changed in Profile signs in', async () => {
   expect(await screen.findByText(HOME_TEXT)).toBeVisible();
 });
 
+test('a user whose profile cannot be read can sign out', async () => {
+  const phone = createPhone();
+  phone.unreachableUrlPattern = /databases/;
+  await phone.launchApp(await createAccount());
+
+  await pressButton('Sign out');
+  await pressButton('Yes, sign out');
+
+  expect(await screen.findByText('Walk in ready')).toBeVisible();
+});
+
 test('a restart keeps the user signed in', async () => {
   const phone = await launchSignedIn();
 

@@ -84,7 +84,11 @@ async function sendRecordingWithFaults(account, firebase, faults) {
       },
       fileSystem,
     );
-    owner.uploadQueue = createUploadQueue(context, owner.recordings);
+    owner.uploadQueue = createUploadQueue(context, {
+      recordings: owner.recordings,
+      wakeLock: { acquire: () => () => {} },
+      onRequested: async () => {},
+    });
     owner.workers = [owner.uploadQueue, createAnalysisWatcher(context, owner.recordings, () => {})];
   }
 

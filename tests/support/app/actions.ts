@@ -19,7 +19,7 @@ export function pressButton(name) {
 }
 
 export function openTab(name) {
-  return pressControl('tab', name);
+  return pressButton(name);
 }
 
 export async function enterText(label, text) {
