@@ -81,7 +81,10 @@ module.exports = [
       '@typescript-eslint/no-explicit-any': 'error',
     },
   },
-  { files: ['tests/**/*.js'], languageOptions: { globals: { jest: 'readonly' } } },
+  {
+    files: ['tests/**/*.js'],
+    languageOptions: { globals: { jest: 'readonly', Request: 'readonly' } },
+  },
   restrictImports(['index.js', 'scripts/**'], []),
   restrictImports(
     ['App.tsx', ...UI_DIRECTORIES.map(directory => `${directory}/**`)],
