@@ -7,6 +7,7 @@ import { getCollections } from '../database/collections';
 import { deleteDocuments, processDocuments } from '../database/queries';
 import { deleteObjects } from '../mediaAccess/deleteObjects';
 import { deleteRateLimits } from '../rateLimits/rateLimits';
+import { withdrawReports } from '../reports/withdrawReports';
 import { ignoreMissingAccount } from '../signIn/accounts';
 import { deleteSignInRecords } from '../signIn/signInCodes';
 
@@ -37,7 +38,7 @@ export async function purgeAccount(context: UserContext): Promise<void> {
     deleteDocuments(collections.feedback.where('userId', '==', userId)),
     deleteDocuments(collections.mockInterviews.where('userId', '==', userId)),
     deleteDocuments(collections.questions.where('ownerId', '==', userId)),
-    deleteDocuments(collections.reports.where('reporterId', '==', userId)),
+    withdrawReports(context),
     deleteDocuments(collections.reports.where('authorId', '==', userId)),
     deleteRateLimits(firestore, userId),
   ]);

@@ -43,6 +43,12 @@ it('counts three reports from one person once', async () => {
   expect(await readData('attempts/a1')).toMatchObject({ visibility: 'public', reportCount: 1 });
 });
 
+it('stops counting the report of a deleted account', async () => {
+  await reportAs('bob');
+  await callAs('bob', 'deleteAccount', {});
+  expect(await reportInSequence(['carol', 'dave'])).toBe('public');
+});
+
 it('needs three new reporters after a moderator restores the answer', async () => {
   await reportInSequence(['bob', 'carol', 'dave']);
   await firestore.doc('attempts/a1').update({ visibility: 'public' });
