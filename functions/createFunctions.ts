@@ -43,6 +43,9 @@ export function createFunctions({
 }: FunctionsConfiguration): BackendFunctions {
   const sharedOptions = { secrets, memory: '512MiB', maxInstances: 10 } satisfies GlobalOptions;
 
+  // Without `invoker`, the Firebase CLI makes a page public only when it first creates it.
+  const pageOptions = { ...sharedOptions, invoker: 'public' };
+
   function defineSchedule(
     schedule: string,
     handler: (dependencies: BackendDependencies) => Promise<void>,
@@ -62,6 +65,8 @@ export function createFunctions({
         cpu: 4,
         memory: '4GiB',
         concurrency: 1,
+        // Fits the 20 CPUs that a region's quota can be limited to.
+        maxInstances: 4,
         // The handler aborts at the deadline, and needs time after it to record the failure.
         timeoutSeconds: (ANALYSIS_TIMEOUT_MS + MINUTE_MS) / SECOND_MS,
         retry: true,
@@ -78,10 +83,10 @@ export function createFunctions({
     deleteExpiredUploads: defineSchedule('every 60 minutes', deleteExpiredUploads),
     repeatPurges: defineSchedule('every 60 minutes', repeatPurges),
 
-    portfolio: onRequest(sharedOptions, (request, response) =>
+    portfolio: onRequest(pageOptions, (request, response) =>
       servePortfolio(getDependencies(), request.path, response),
     ),
-    privacy: onRequest(sharedOptions, (_request, response) =>
+    privacy: onRequest(pageOptions, (_request, response) =>
       servePrivacyPage(getDependencies().settings, response),
     ),
   };

@@ -29,6 +29,8 @@ export function createSmtpMailer({
       // Only `requestCode` sends mail, so the other functions start without nodemailer.
       const { createTransport } = await import('nodemailer');
       const transport = createTransport({
+        // The default greeting in a container is `EHLO [127.0.0.1]`, which some relays refuse.
+        name: senderAddress.split('@')[1],
         host,
         port,
         secure: IMPLICIT_TLS_PORTS.includes(port),

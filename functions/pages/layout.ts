@@ -34,6 +34,7 @@ const LAYOUT_TEMPLATE = `<!doctype html>
   {{#view}}{{> content}}{{/view}}
   <footer>
     <p><img src="${LOGO_URL}" alt="" width="24" height="24">Rehearsa</p>
+    {{#url}}<a href="{{.}}">Video stopped? Reload</a>{{/url}}
     <a href="mailto:{{supportEmail}}">Report a problem</a>
   </footer>
 </body>

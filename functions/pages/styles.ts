@@ -30,9 +30,9 @@ a { color: var(--accent-text); text-underline-offset: 0.2em; }
 :focus-visible { outline: 3px solid var(--accent-text); outline-offset: 2px; }
 .secondary { color: var(--secondary-text); }
 
-footer { display: flex; justify-content: space-between; gap: 1rem; padding-bottom: 1.5rem; }
+footer { display: flex; flex-wrap: wrap; gap: 0 1rem; padding-bottom: 1.5rem; }
 footer > * { display: flex; align-items: center; gap: 0.5rem; min-height: 44px; font-size: 0.875rem; }
-footer p { font-weight: 700; }
+footer p { margin-right: auto; font-weight: 700; }
 
 .portfolio { display: grid; gap: 2rem; align-content: start; align-items: start; }
 /* Clips stacked combining marks, which would otherwise paint over other content. */

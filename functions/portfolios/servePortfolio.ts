@@ -89,6 +89,7 @@ async function resolvePath(
 /**
  * Serves the page at `/{slug}`. `/{slug}/{attemptId}/video` and `.../poster` check the slug again
  * and redirect to a signed URL, so an open page outlasts that URL but not a revocation.
+ * A browser keeps the signed URL of a video that has started, so that video needs a reload.
  */
 export async function servePortfolio(
   dependencies: BackendDependencies,
