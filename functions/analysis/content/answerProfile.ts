@@ -1,9 +1,10 @@
 import type { Question } from '@/domain/question';
 
 import { computeMean } from '../speech/statistics';
-import { flagRecitedWords } from './recitation';
+import { flagRecitedWords, isWholeRecitation } from './recitation';
 import { flagRepeatedWords } from './repetition';
 import type { SentenceEncoder } from './sentenceEncoder';
+import { IMPERSONAL_ANSWER_TYPES } from './types';
 import type { Vector } from './vectors';
 import { splitWindows } from './windows';
 import { getContentStems } from './words';
@@ -33,7 +34,13 @@ export async function createAnswerProfile(
     // A reading of the whole list still matches when one key point is badly misrecognized.
     flagRecitedWords(words, question.keyPoints.join(' ')),
   ];
-  const recitedFlags = words.map((_, index) => promptFlags.some(flags => flags[index]));
+  // A concise technical answer is rightly close to its key points, so it is exempt.
+  const isRecitation =
+    !IMPERSONAL_ANSWER_TYPES.includes(question.answerType) &&
+    isWholeRecitation(words, [question.text, ...question.keyPoints].join(' '));
+  const recitedFlags = words.map(
+    (_, index) => isRecitation || promptFlags.some(flags => flags[index]),
+  );
   const repeatedFlags = flagRepeatedWords(words);
   const originalWords = words.filter((_, index) => !recitedFlags[index] && !repeatedFlags[index]);
   // The encoder is case-sensitive.

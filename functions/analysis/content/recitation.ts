@@ -2,6 +2,9 @@ import { splitWords } from './words';
 
 /** Unrelated English needs about 0.6 edits per character of a prompt. */
 const MAX_EDITS_PER_CHARACTER = 0.4;
+/** A whole transcript is a longer pattern, for which a real answer needs at least 0.6. */
+const MAX_TRANSCRIPT_EDITS_PER_CHARACTER = 0.54;
+const MIN_TRANSCRIPT_CHARACTER_COUNT = 120;
 
 /** An alignment of a prefix of the pattern with the text from the character offset `start`. */
 interface Alignment {
@@ -56,4 +59,15 @@ export function flagRecitedWords(words: readonly string[], prompt: string): bool
     wordStart += word.length + 1;
     return matches.some(([start, end]) => start <= midpoint && midpoint < end);
   });
+}
+
+/** Whether all of `words` are a reading from `prompt`, even with half of them misrecognized. */
+export function isWholeRecitation(words: readonly string[], prompt: string): boolean {
+  const transcript = words.join(' ');
+  return (
+    transcript.length >= MIN_TRANSCRIPT_CHARACTER_COUNT &&
+    alignPattern(splitWords(prompt).join(' '), transcript).some(
+      ({ editCount }) => editCount <= MAX_TRANSCRIPT_EDITS_PER_CHARACTER * transcript.length,
+    )
+  );
 }

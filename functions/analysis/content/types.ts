@@ -1,7 +1,7 @@
 import type { Feedback } from '@/domain/feedback';
 import type { AnswerType, Question } from '@/domain/question';
 
-/** Answers of these types need no first person for full `ownership`. */
+/** Answers of these types state facts, rather than the speaker's own experience or views. */
 export const IMPERSONAL_ANSWER_TYPES: readonly AnswerType[] = ['explanation', 'estimate'];
 
 export interface ContentAnalysis extends Pick<
