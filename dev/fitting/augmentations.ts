@@ -8,6 +8,15 @@ const REVERBERATION_FILTER =
 /** Synthesizes harmonics above the telephone band and restores the bass, like a phone's microphone. */
 const WIDE_BAND_FILTER = 'aexciter=freq=2500:amount=2,bass=gain=9:frequency=200';
 
+/** Mixes in reversed, overlapping copies of the clip at another pitch, like distant talkers. */
+const BABBLE_FILTER = [
+  'asplit[foreground][copy]',
+  `[copy]areverse,aecho=1:0.12:1730:0.7,asetrate=18000,aresample=${SAMPLE_RATE_HZ}[babble]`,
+  '[foreground][babble]amix=normalize=0',
+].join(';');
+/** One read clip in this many gets babble. A spontaneous clip's would contain filled pauses. */
+const BABBLE_INTERVAL = 3;
+
 export interface Augmentation {
   /** The factor by which `filterGraph` speeds the audio up. */
   speed: number;
@@ -54,7 +63,13 @@ function getInterferenceFilter(clipIndex: number): string {
 
 /** Another speaking pace at the same pitch, followed by sounds that are not speech. */
 export function getTempoAugmentation(clip: SpeechClip, clipIndex: number): Augmentation {
-  const tempos = clip.filledPauseCount > 0 ? SPONTANEOUS_TEMPOS : READ_TEMPOS;
+  const isRead = clip.filledPauseCount === 0;
+  const tempos = isRead ? READ_TEMPOS : SPONTANEOUS_TEMPOS;
   const speed = tempos[clipIndex % tempos.length]!;
-  return { speed, filterGraph: `atempo=${speed},${getInterferenceFilter(clipIndex)}` };
+  const filters = [
+    `atempo=${speed}`,
+    ...(isRead && clipIndex % BABBLE_INTERVAL === 0 ? [BABBLE_FILTER] : []),
+    getInterferenceFilter(clipIndex),
+  ];
+  return { speed, filterGraph: filters.join(',') };
 }

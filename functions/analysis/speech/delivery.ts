@@ -1,6 +1,6 @@
 import type { TimeSpan } from '@/domain/feedback';
 
-import { findSpansAbove, sliceTrack } from './acousticTracks';
+import { findSpansAbove, sliceTrack, smoothTrack } from './acousticTracks';
 import { computeStandardDeviation, computeSum, scaleToUnit } from './statistics';
 import { getDurationSec, getEnclosingSpan, getGaps, getOverlapSec, sortSpans } from './timeSpans';
 import type { SpeechAnalysis } from './types';
@@ -10,7 +10,7 @@ export const MIN_LONG_PAUSE_SEC = 2;
 /** A pause counts as hesitation not at all at the first duration, and fully from the second. */
 const HESITATION_RAMP_SEC = { zeroAt: 0.3, oneAt: 0.8 };
 /** Voiced sound this long is speech that the recognizer missed, not a pause. */
-const UNRECOGNIZED_SPEECH = { minVoicing: 0.9, minDurationSec: 0.1 };
+const UNRECOGNIZED_SPEECH = { window: [-5, 6], minVoicing: 0.5, minDurationSec: 0.1 } as const;
 /** Silence before and after the answer is free up to this or the speaking time, whichever is more. */
 const MIN_EDGE_ALLOWANCE_SEC = 5;
 const LONG_PAUSE_EXTRA_WEIGHT = 0.5;
@@ -32,7 +32,8 @@ export function measureFluency(
 ): Pick<SpeechAnalysis, 'speakingSec' | 'longPauses' | 'pauseShare' | 'fluency'> {
   const answer = getEnclosingSpan(words);
   const speakingSec = getDurationSec(answer);
-  const voicedSpans = findSpansAbove(voicing, UNRECOGNIZED_SPEECH.minVoicing).filter(
+  const smoothedVoicing = smoothTrack(voicing, UNRECOGNIZED_SPEECH.window);
+  const voicedSpans = findSpansAbove(smoothedVoicing, UNRECOGNIZED_SPEECH.minVoicing).filter(
     span => getOverlapSec(span, answer) >= UNRECOGNIZED_SPEECH.minDurationSec,
   );
   const pauses = getGaps(sortSpans([...words, ...voicedSpans]));

@@ -7,6 +7,7 @@ import filledPauseNetwork from './filledPauseNetwork.json';
 import { detectFilledPauses } from './filledPauses';
 import { findFillerPhrases } from './fillerPhrases';
 import { createClassifier } from './neuralNetwork';
+import { isTranscriptMaskedByNoise } from './noise';
 import {
   FILLED_PAUSE_TEXT,
   hasDetectableSpeech,
@@ -14,13 +15,10 @@ import {
   removeOverlongWords,
   removeStrayWords,
 } from './spokenWords';
-import { clampValue, computeMean } from './statistics';
+import { clampValue } from './statistics';
 import { shiftSpan, sortSpans } from './timeSpans';
 import type { Filler, RecognizedWord, SpeechAnalysis } from './types';
 import { computeVoiceTracks } from './voiceTracks';
-
-/** Both must be low: an accent lowers only the confidence, and harmless hum only the ratio. */
-const NOISY_AUDIO = { maxSignalToNoiseDb: 20, maxMeanConfidence: 0.85 };
 
 const classifyFrame = createClassifier(filledPauseNetwork);
 
@@ -63,8 +61,6 @@ export function describeSpeech(
     longPauses: longPauses.map(convertToRecordingTime),
     ...fluency,
     ...measureExpressiveness(voice, words),
-    isNoisy:
-      voice.signalToNoiseDb < NOISY_AUDIO.maxSignalToNoiseDb &&
-      computeMean(recognizedWords.map(word => word.confidence)) < NOISY_AUDIO.maxMeanConfidence,
+    isNoisy: isTranscriptMaskedByNoise(voice, recognizedWords),
   };
 }

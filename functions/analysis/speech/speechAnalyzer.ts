@@ -1,11 +1,9 @@
 import path from 'node:path';
 
-import type { Word } from '@/domain/feedback';
-
 import { computeAcousticTracks } from './acousticTracks';
 import { describeSpeech } from './describeSpeech';
 import { normalizeAudio } from './normalizeAudio';
-import { recognizeWords, transcribe } from './recognition';
+import { recognizeWords } from './recognition';
 import { createRecognizerPool } from './recognizerPool';
 import { shiftSpan } from './timeSpans';
 import { loadTunedModel } from './tunedModel';
@@ -19,16 +17,12 @@ export interface SpeechAnalyzer {
     samples: Int16Array,
     options: SpeechAnalysisOptions,
   ): Promise<SpeechAnalysis | null>;
-  /** Runs one recognizer over the unprocessed `samples`. */
-  transcribe(samples: Int16Array, signal?: AbortSignal): Promise<Word[]>;
 }
 
 export async function createSpeechAnalyzer(modelDirectory: string): Promise<SpeechAnalyzer> {
-  const model = await loadTunedModel(modelDirectory);
-  const pool = createRecognizerPool(model);
+  const pool = createRecognizerPool(await loadTunedModel(modelDirectory));
   return {
     modelName: path.basename(modelDirectory),
-    transcribe: (samples, signal) => transcribe(model, samples, signal),
     async analyzeSpeech(samples, options) {
       const audio = normalizeAudio(samples);
       if (!audio) {
