@@ -1,7 +1,7 @@
 import type { TimelineEvent, Word } from './feedback';
 
-const MIN_PARAGRAPH_WORD_COUNT = 25;
-const MAX_PARAGRAPH_WORD_COUNT = 55;
+const MIN_PARAGRAPH_WORD_COUNT = 15;
+const MAX_PARAGRAPH_WORD_COUNT = 60;
 
 export interface TranscriptWord extends Word {
   isFiller: boolean;
@@ -27,14 +27,16 @@ function markWords(words: readonly Word[], events: readonly TimelineEvent[]): Tr
   });
 }
 
-/** The index of the word after the longest gap that leaves paragraphs of a readable length. */
-function findBreakIndex(words: readonly Word[]): number {
-  const lastIndex = Math.min(MAX_PARAGRAPH_WORD_COUNT, words.length - MIN_PARAGRAPH_WORD_COUNT);
+/** Splits at the longest gap between words, until every part is short enough. */
+function splitAtPauses(words: TranscriptWord[]): TranscriptWord[][] {
+  if (words.length <= MAX_PARAGRAPH_WORD_COUNT) {
+    return [words];
+  }
   const gapsSec = words
-    .slice(0, lastIndex + 1)
     .map((word, index) => word.startSec - (words[index - 1]?.endSec ?? 0))
-    .slice(MIN_PARAGRAPH_WORD_COUNT);
-  return MIN_PARAGRAPH_WORD_COUNT + gapsSec.indexOf(Math.max(...gapsSec));
+    .slice(MIN_PARAGRAPH_WORD_COUNT, -MIN_PARAGRAPH_WORD_COUNT);
+  const breakIndex = MIN_PARAGRAPH_WORD_COUNT + gapsSec.indexOf(Math.max(...gapsSec));
+  return [words.slice(0, breakIndex), words.slice(breakIndex)].flatMap(splitAtPauses);
 }
 
 /** The recognizer gives no punctuation, so paragraphs break where the speaker paused. */
@@ -42,10 +44,5 @@ export function createParagraphs(
   words: readonly Word[],
   events: readonly TimelineEvent[],
 ): TranscriptWord[][] {
-  const remainingWords = markWords(words, events);
-  const paragraphs: TranscriptWord[][] = [];
-  while (remainingWords.length > MAX_PARAGRAPH_WORD_COUNT) {
-    paragraphs.push(remainingWords.splice(0, findBreakIndex(remainingWords)));
-  }
-  return remainingWords.length > 0 ? [...paragraphs, remainingWords] : paragraphs;
+  return words.length === 0 ? [] : splitAtPauses(markWords(words, events));
 }

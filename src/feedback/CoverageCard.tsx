@@ -57,6 +57,7 @@ export function CoverageCard({ feedback }: { feedback: Feedback }): ReactNode {
   return (
     <>
       <SectionHeader title={t('coverage.title')} />
+      <Caption>{t('coverage.note')}</Caption>
       <Checklist
         title={t('coverage.key_points')}
         items={feedback.keyPointCoverage.map(({ keyPoint, isCovered }) => ({
