@@ -5,15 +5,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { Columns } from '@/components/Columns';
 import { Icon } from '@/components/Icon';
 import { NavigationCard } from '@/components/NavigationCard';
 import { Notice } from '@/components/Notice';
 import { QuestionBadges } from '@/components/QuestionCard';
-import { StatTile } from '@/components/StatTile';
+import { QuestionTimers } from '@/components/QuestionTimers';
 import { Caption, Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
-import { formatDuration } from '@/domain/duration';
 import type { Question } from '@/domain/question';
 import { useUserStats } from '@/hooks/queries/user';
 import { useNarration } from '@/hooks/useNarration';
@@ -70,18 +68,7 @@ export function QuestionOverview({ question }: { question: Question }): ReactNod
         />
         {narration.hasFailed && <Notice tone="danger" message={t('common:narration_failed')} />}
       </Card>
-      <Columns>
-        <StatTile
-          icon="timer"
-          label={t('prep_time')}
-          value={formatDuration(question.prepSeconds)}
-        />
-        <StatTile
-          icon="video"
-          label={t('answer_time')}
-          value={formatDuration(question.maxAnswerSeconds)}
-        />
-      </Columns>
+      <QuestionTimers question={question} />
       <KeyPointsCard question={question} />
       {question.category !== 'Personal' && (
         <NavigationCard

@@ -3,16 +3,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
-import { Columns } from '@/components/Columns';
 import { ConfirmSheet } from '@/components/ConfirmSheet';
 import { Meter } from '@/components/Meter';
 import { ErrorNotice, Notice } from '@/components/Notice';
+import { QuestionTimers } from '@/components/QuestionTimers';
 import { Screen, ScreenFooter } from '@/components/Screen';
 import { ScrollBody } from '@/components/ScrollBody';
-import { StatTile } from '@/components/StatTile';
 import { StatusView } from '@/components/StatusView';
 import { TopBar } from '@/components/TopBar';
-import { formatDuration } from '@/domain/duration';
 import { findNextQuestionIndex, type InterviewProgress } from '@/domain/mockInterview';
 import { useEndMockInterview, useSkipInterviewQuestion } from '@/hooks/queries/mockInterviews';
 import { useQuestion } from '@/hooks/queries/questions';
@@ -21,7 +19,7 @@ import { useRecordings } from '@/hooks/queries/recordings';
 /** The pause before each question. The question's text stays hidden until Record asks it. */
 export function NextQuestion({ progress }: { progress: InterviewProgress }): ReactNode {
   const { id: mockInterviewId, questionIds } = progress.interview;
-  const { t } = useTranslation(['interview', 'library']);
+  const { t } = useTranslation('interview');
   const navigation = useNavigation();
   const questionIndex = findNextQuestionIndex(progress);
   const questionId = questionIds[questionIndex] ?? '';
@@ -86,18 +84,7 @@ export function NextQuestion({ progress }: { progress: InterviewProgress }): Rea
           message={t(questionIndex === 0 ? 'first_question_message' : 'next_question_message')}
         />
         {question ? (
-          <Columns>
-            <StatTile
-              icon="timer"
-              label={t('library:prep_time')}
-              value={formatDuration(question.prepSeconds)}
-            />
-            <StatTile
-              icon="video"
-              label={t('library:answer_time')}
-              value={formatDuration(question.maxAnswerSeconds)}
-            />
-          </Columns>
+          <QuestionTimers question={question} />
         ) : (
           <Notice message={t('question_unavailable')} />
         )}
