@@ -67,10 +67,7 @@ test('rejects a truncated file whose header is intact', async () => {
 });
 
 test('rejects an audio file', async () => {
-  await expectRejection(
-    await transcodeFile(SHORT_ANSWER_PATH, '-vn -c copy'),
-    'no decodable video',
-  );
+  await expectRejection(await transcodeFile(SHORT_ANSWER_PATH, '-vn -c copy'), 'no video frames');
 });
 
 test.each([

@@ -84,12 +84,6 @@ function getDisplaySize(stream: Stream): Pick<VideoTrack, 'width' | 'height'> {
   return isTransposed ? { width: stream.height, height: width } : { width, height: stream.height };
 }
 
-function assertDurationWithinLimit(durationSec: number): void {
-  if (durationSec > MAX_VIDEO_SECONDS) {
-    throw new InvalidMediaError(`The duration exceeds the limit of ${MAX_VIDEO_SECONDS} seconds.`);
-  }
-}
-
 /** Validates an untrusted file without decoding it. Throws `InvalidMediaError` if it is unusable. */
 export async function probeRecording(inputPath: string, context: MediaContext): Promise<Recording> {
   const { size: sizeBytes } = await stat(inputPath);
@@ -99,8 +93,20 @@ export async function probeRecording(inputPath: string, context: MediaContext): 
     );
   }
 
-  const { streams, format } = await readHeader(inputPath, context);
-  assertDurationWithinLimit(format.duration);
+  const [{ streams, format }, { startSec, endSec, maxKeyframeIntervalSec }] = await Promise.all([
+    readHeader(inputPath, context),
+    scanPackets(inputPath, context),
+  ]);
+  const durationSec = endSec - startSec;
+  if (Math.max(durationSec, format.duration) > MAX_VIDEO_SECONDS) {
+    throw new InvalidMediaError(`The duration exceeds the limit of ${MAX_VIDEO_SECONDS} seconds.`);
+  }
+  if (endSec < format.duration - TRUNCATION_TOLERANCE_SEC) {
+    throw new InvalidMediaError(
+      `The file is truncated at ${endSec.toFixed(1)} of ${format.duration.toFixed(1)} seconds.`,
+    );
+  }
+
   const video = streams.find(
     stream => stream.codec_type === 'video' && stream.disposition.attached_pic === 0,
   );
@@ -110,19 +116,6 @@ export async function probeRecording(inputPath: string, context: MediaContext): 
   if (Math.max(video.width, video.height) > MAX_SIDE_PIXELS) {
     throw new InvalidMediaError(
       `The frame size ${video.width}x${video.height} exceeds ${MAX_SIDE_PIXELS} pixels a side.`,
-    );
-  }
-
-  const { startSec, endSec, maxKeyframeIntervalSec } = await scanPackets(
-    inputPath,
-    video.index,
-    context,
-  );
-  const durationSec = endSec - startSec;
-  assertDurationWithinLimit(durationSec);
-  if (endSec < format.duration - TRUNCATION_TOLERANCE_SEC) {
-    throw new InvalidMediaError(
-      `The file is truncated at ${endSec.toFixed(1)} of ${format.duration.toFixed(1)} seconds.`,
     );
   }
 

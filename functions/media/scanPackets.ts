@@ -18,14 +18,14 @@ interface PacketSummary extends TimeSpan {
 /** Long enough to show that a file exceeds the limit. */
 const MAX_SCAN_SECONDS = MAX_VIDEO_SECONDS + 5;
 
-async function summarizePackets(csv: Readable, videoStreamIndex: number): Promise<PacketSummary> {
+async function summarizePackets(csv: Readable): Promise<PacketSummary> {
   let startSec = Infinity;
   let endSec = 0;
   let keyframeSec: number | undefined;
   let maxKeyframeIntervalSec = 0;
 
   for await (const line of createInterface({ input: csv })) {
-    const [streamIndex, presentationTime = '', duration, flags = ''] = line.split(',');
+    const [codecType, presentationTime = '', duration, flags = ''] = line.split(',');
     const timeSec = Number.parseFloat(presentationTime);
     // The flag D marks a packet that an edit list excludes from playback.
     if (Number.isNaN(timeSec) || flags.includes('D')) {
@@ -33,33 +33,29 @@ async function summarizePackets(csv: Readable, videoStreamIndex: number): Promis
     }
     startSec = Math.min(startSec, timeSec);
     endSec = Math.max(endSec, timeSec + (Number(duration) || 0));
-    if (Number(streamIndex) === videoStreamIndex) {
+    if (codecType === 'video') {
       keyframeSec ??= timeSec;
       maxKeyframeIntervalSec = Math.max(maxKeyframeIntervalSec, timeSec - keyframeSec);
       keyframeSec = flags.includes('K') ? timeSec : keyframeSec;
     }
   }
   if (keyframeSec === undefined) {
-    throw new InvalidMediaError(`Video stream ${videoStreamIndex} has no frames.`);
+    throw new InvalidMediaError('The file has no video frames.');
   }
   return { startSec: Math.min(Math.max(0, startSec), endSec), endSec, maxKeyframeIntervalSec };
 }
 
 /** Measures a file from its packets, since its header may be wrong or incomplete. */
-export function scanPackets(
-  inputPath: string,
-  videoStreamIndex: number,
-  context: MediaContext,
-): Promise<PacketSummary> {
+export function scanPackets(inputPath: string, context: MediaContext): Promise<PacketSummary> {
   return streamMediaTool(
     context.ffprobePath,
     [
       ...getInputArguments(inputPath),
       ...['-read_intervals', `%+${MAX_SCAN_SECONDS}`],
-      ...['-show_entries', 'packet=stream_index,pts_time,duration_time,flags'],
+      ...['-show_entries', 'packet=codec_type,pts_time,duration_time,flags'],
       ...['-of', 'csv=print_section=0'],
     ],
     context.signal,
-    csv => summarizePackets(csv, videoStreamIndex),
+    summarizePackets,
   );
 }

@@ -10,8 +10,8 @@ import type { GazeAnalysis } from './types';
 /** One frame in this many is searched whole, to notice people who enter or leave. */
 const DETECTION_PERIOD = 10;
 
-async function classifyFrames(
-  frames: AsyncIterable<Frame>,
+export async function classifyFrames(
+  frames: AsyncIterable<Frame> | Frame[],
   faceTracker: FaceTracker,
 ): Promise<GazeState[]> {
   const states: GazeState[] = [];
@@ -31,8 +31,8 @@ export async function analyzeGaze(
   recording: Recording,
   faceTracker: FaceTracker,
   context: MediaContext,
-  sampling = chooseFrameSampling(recording),
 ): Promise<GazeAnalysis> {
+  const sampling = chooseFrameSampling(recording);
   const states = await decodeFrames(recording, sampling, context, frames =>
     classifyFrames(frames, faceTracker),
   );

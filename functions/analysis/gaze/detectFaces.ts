@@ -24,6 +24,7 @@ interface AnchorGrid {
 }
 
 const INPUT_SIZE = 256;
+// BlazeFace predicts a logit and a box for each anchor of two grids, relative to the cell's center.
 const FINE_GRID: AnchorGrid = { cellSize: 16, anchorsPerCell: 2 };
 const COARSE_GRID: AnchorGrid = { cellSize: 32, anchorsPerCell: 6 };
 /** The layout of one anchor's regression values. */
