@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
@@ -27,6 +27,13 @@ export function PagedList<Item extends { id: string }>({
   emptyState,
 }: PagedListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function handleRefresh(): Promise<void> {
+    setIsRefreshing(true);
+    await query.refetch();
+    setIsRefreshing(false);
+  }
 
   function handleEndReached(): void {
     if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError) {
@@ -59,6 +66,8 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       contentContainerStyle={layout.pageContent}
+      refreshing={isRefreshing}
+      onRefresh={handleRefresh}
       onEndReached={handleEndReached}
       onEndReachedThreshold={0.5}
     />
