@@ -67,7 +67,10 @@ test('rejects a truncated file whose header is intact', async () => {
 });
 
 test('rejects an audio file', async () => {
-  await expectRejection(await transcodeFile(SHORT_ANSWER_PATH, '-vn -c copy'), 'no video frames');
+  await expectRejection(
+    await transcodeFile(SHORT_ANSWER_PATH, '-vn -c copy'),
+    'no decodable video',
+  );
 });
 
 test.each([

@@ -93,24 +93,24 @@ export async function probeRecording(inputPath: string, context: MediaContext): 
     );
   }
 
-  const [{ streams, format }, { startSec, endSec, maxKeyframeIntervalSec }] = await Promise.all([
+  const [{ streams, format }, packets] = await Promise.all([
     readHeader(inputPath, context),
     scanPackets(inputPath, context),
   ]);
-  const durationSec = endSec - startSec;
+  const durationSec = packets.endSec - packets.startSec;
   if (Math.max(durationSec, format.duration) > MAX_VIDEO_SECONDS) {
     throw new InvalidMediaError(`The duration exceeds the limit of ${MAX_VIDEO_SECONDS} seconds.`);
   }
-  if (endSec < format.duration - TRUNCATION_TOLERANCE_SEC) {
+  if (packets.endSec < format.duration - TRUNCATION_TOLERANCE_SEC) {
     throw new InvalidMediaError(
-      `The file is truncated at ${endSec.toFixed(1)} of ${format.duration.toFixed(1)} seconds.`,
+      `The file is truncated at ${durationSec.toFixed(1)} of ${format.duration.toFixed(1)} seconds.`,
     );
   }
 
   const video = streams.find(
     stream => stream.codec_type === 'video' && stream.disposition.attached_pic === 0,
   );
-  if (!video?.codec_name || !video.pix_fmt) {
+  if (!video?.codec_name || !video.pix_fmt || !packets.hasVideoFrames) {
     throw new InvalidMediaError('The file has no decodable video stream.');
   }
   if (Math.max(video.width, video.height) > MAX_SIDE_PIXELS) {
@@ -129,7 +129,7 @@ export async function probeRecording(inputPath: string, context: MediaContext): 
       pixelFormat: video.pix_fmt,
       ...getDisplaySize(video),
       hasWideGamut: video.color_primaries === 'bt2020',
-      maxKeyframeIntervalSec,
+      maxKeyframeIntervalSec: packets.maxKeyframeIntervalSec,
     },
     audio: audio?.codec_name ? { streamIndex: audio.index, codecName: audio.codec_name } : null,
   };

@@ -4,14 +4,10 @@ import type { Readable } from 'node:stream';
 import type { TimeSpan } from '@/domain/feedback';
 import { MAX_VIDEO_SECONDS } from '@/domain/limits';
 
-import {
-  getInputArguments,
-  InvalidMediaError,
-  type MediaContext,
-  streamMediaTool,
-} from './mediaTools';
+import { getInputArguments, type MediaContext, streamMediaTool } from './mediaTools';
 
 interface PacketSummary extends TimeSpan {
+  hasVideoFrames: boolean;
   maxKeyframeIntervalSec: number;
 }
 
@@ -39,10 +35,12 @@ async function summarizePackets(csv: Readable): Promise<PacketSummary> {
       keyframeSec = flags.includes('K') ? timeSec : keyframeSec;
     }
   }
-  if (keyframeSec === undefined) {
-    throw new InvalidMediaError('The file has no video frames.');
-  }
-  return { startSec: Math.min(Math.max(0, startSec), endSec), endSec, maxKeyframeIntervalSec };
+  return {
+    startSec: Math.max(0, startSec),
+    endSec,
+    hasVideoFrames: keyframeSec !== undefined,
+    maxKeyframeIntervalSec,
+  };
 }
 
 /** Measures a file from its packets, since its header may be wrong or incomplete. */
