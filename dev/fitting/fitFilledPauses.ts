@@ -36,7 +36,7 @@ import { trainNetwork, type TrainingExample } from './trainNetwork';
 
 const OUTPUT_PATH = path.join(__dirname, '../../functions/analysis/speech/filledPauseNetwork.json');
 const FOLD_COUNT = 5;
-const LABELING_NETWORK = { hiddenUnitCount: 12, stepCount: 1000 };
+const LABELING_NETWORK = { hiddenUnitCount: 24, stepCount: 1500 };
 const FINAL_NETWORK = { hiddenUnitCount: 64, stepCount: 4000 };
 const SIGNIFICANT_DIGIT_COUNT = 4;
 
@@ -76,10 +76,10 @@ function crossValidate(
     );
     return recordings
       .filter(recording => getFold(recording) === fold)
-      .map(({ clip, augmentation, tracks, candidates, references }) => ({
+      .map(({ clip, isAugmented, speed, tracks, candidates, references }) => ({
         setName: clip.setName,
-        durationSec: clip.durationSec / (augmentation?.speed ?? 1),
-        isAugmented: augmentation !== null,
+        durationSec: clip.durationSec / speed,
+        isAugmented,
         references,
         detections: detectFilledPauses(candidates, tracks.levelDb.length, classifyFrame),
       }));

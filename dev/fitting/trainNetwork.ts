@@ -11,8 +11,8 @@ import {
 
 const BATCH_SIZE = 256;
 const INITIAL_LEARNING_RATE = 0.01;
-const WEIGHT_DECAY = 0.2;
-const INPUT_DROPOUT = 0.25;
+const WEIGHT_DECAY = 0.1;
+const INPUT_DROPOUT = 0.15;
 const INITIAL_WEIGHT_RANGE = 0.15;
 const INITIAL_OUTPUT_BIAS = -3;
 const ADAM = { firstMomentRate: 0.1, secondMomentRate: 0.01, epsilon: 1e-8 };

@@ -23,6 +23,7 @@ import {
   type ReferenceSpan,
 } from '../benchmarks/accuracy/speechFillerMetrics';
 import { decodeAudioFile } from '../mediaTools';
+import { getDefaultSpeechModelDirectory } from '../speechModel';
 import { type Augmentation, getChannelAugmentation, getTempoAugmentation } from './augmentations';
 
 const THREAD_COUNT = 2;
@@ -30,8 +31,10 @@ const THREAD_COUNT = 2;
 /** All times count from the start of the normalized audio. */
 export interface TrainingRecording {
   clip: SpeechClip;
-  /** Null for the clip as it is. */
-  augmentation: Augmentation | null;
+  /** False for the clip as it is, with the production model's transcript. */
+  isAugmented: boolean;
+  /** Relative to the clip. */
+  speed: number;
   offsetSec: number;
   tracks: AcousticTracks;
   words: RecognizedWord[];
@@ -41,9 +44,21 @@ function scaleSpan<Span extends TimeSpan>(span: Span, factor: number): Span {
   return { ...span, startSec: span.startSec * factor, endSec: span.endSec * factor };
 }
 
+interface Transcriber {
+  modelDirectory: string;
+  getWords(audio: NormalizedAudio): Promise<RecognizedWord[]>;
+}
+
+async function createTranscriber(modelDirectory: string): Promise<Transcriber> {
+  const pool = createRecognizerPool(await loadTunedModel(modelDirectory));
+  const options = { signal: new AbortController().signal, threadCount: THREAD_COUNT };
+  return { modelDirectory, getWords: ({ samples }) => recognizeWords(pool, samples, options) };
+}
+
 /**
- * Prepares each clip as it is, through another channel and at another tempo. Results are kept in
- * `cacheDirectory`, which must be emptied after a change to normalization, recognition or tracks.
+ * Prepares each clip as it is, through another channel, at another tempo, and with the poorer
+ * transcript of the development model. Results are kept in `cacheDirectory`, which must be emptied
+ * after a change to normalization, recognition or tracks.
  */
 export async function prepareTrainingRecordings(
   clips: SpeechClip[],
@@ -51,19 +66,15 @@ export async function prepareTrainingRecordings(
   cacheDirectory: string,
 ): Promise<TrainingRecording[]> {
   await mkdir(cacheDirectory, { recursive: true });
-  const pool = createRecognizerPool(await loadTunedModel(modelDirectory));
-  const recognizeAudio = ({ samples }: NormalizedAudio): Promise<RecognizedWord[]> =>
-    recognizeWords(pool, samples, {
-      signal: new AbortController().signal,
-      threadCount: THREAD_COUNT,
-    });
+  const production = await createTranscriber(modelDirectory);
+  const development = await createTranscriber(getDefaultSpeechModelDirectory());
 
   async function prepareRecording(
     clip: SpeechClip,
     augmentation: Augmentation | null,
-    getWords = recognizeAudio,
+    transcriber: Transcriber,
   ): Promise<TrainingRecording> {
-    const cacheKey = JSON.stringify([modelDirectory, clip.file, augmentation]);
+    const cacheKey = JSON.stringify([transcriber.modelDirectory, clip.file, augmentation]);
     const cachePath = path.join(
       cacheDirectory,
       createHash('sha256').update(cacheKey).digest('hex'),
@@ -78,17 +89,22 @@ export async function prepareTrainingRecordings(
         throw new Error(`Training clip ${clip.path} is silent.`);
       }
       const [words, tracks] = await Promise.all([
-        getWords(audio),
+        transcriber.getWords(audio),
         computeAcousticTracks(audio.samples),
       ]);
       await writeFile(cachePath, serialize({ offsetSec: audio.offsetSec, tracks, words }));
     }
-    return { clip, augmentation, ...deserialize(await readFile(cachePath)) };
+    return {
+      clip,
+      isAugmented: augmentation !== null || transcriber !== production,
+      speed: augmentation?.speed ?? 1,
+      ...deserialize(await readFile(cachePath)),
+    };
   }
 
   const recordings: TrainingRecording[] = [];
   for (const [clipIndex, clip] of clips.entries()) {
-    const original = await prepareRecording(clip, null);
+    const original = await prepareRecording(clip, null, production);
     const tempo = getTempoAugmentation(clip, clipIndex);
     const rescaleWords = async ({ offsetSec }: NormalizedAudio): Promise<RecognizedWord[]> =>
       original.words
@@ -98,8 +114,9 @@ export async function prepareTrainingRecordings(
         .filter(word => word.startSec >= 0);
     recordings.push(
       original,
-      await prepareRecording(clip, getChannelAugmentation(clipIndex)),
-      await prepareRecording(clip, tempo, rescaleWords),
+      await prepareRecording(clip, getChannelAugmentation(clipIndex), production),
+      await prepareRecording(clip, tempo, { modelDirectory, getWords: rescaleWords }),
+      await prepareRecording(clip, null, development),
     );
   }
   return recordings;
@@ -107,11 +124,10 @@ export async function prepareTrainingRecordings(
 
 export function getReferenceSpans({
   clip,
-  augmentation,
+  speed,
   offsetSec,
   words,
 }: TrainingRecording): ReferenceSpan[] {
-  const speed = augmentation?.speed ?? 1;
   const wordsInClip = words.map(word => scaleSpan(shiftSpan(word, offsetSec), speed));
   return locateReferenceFilledPauses(clip, wordsInClip).map(span =>
     shiftSpan(scaleSpan(span, 1 / speed), -offsetSec),

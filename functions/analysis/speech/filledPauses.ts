@@ -14,13 +14,13 @@ import { computeSum, scaleToUnit } from './statistics';
 import { sortSpans } from './timeSpans';
 
 const SMOOTHING_WINDOW: FrameWindow = [-6, 9];
-const MIN_EVENT_PROBABILITY = 0.15;
+const MIN_EVENT_PROBABILITY = 0.1;
 /** The filled pauses a minute at which the network's probabilities need no correction. */
 const TYPICAL_RATE = 8;
 /** Added to the observed count and duration, so that a short answer's rate stays near typical. */
 const RATE_PRIOR = { count: 2, durationSec: 15 };
 /** An event adds 0 to the count at the first probability and 1 at the second. */
-const COUNT_RAMP = { zeroAt: 0.1, oneAt: 0.4 };
+const COUNT_RAMP = { zeroAt: MIN_EVENT_PROBABILITY, oneAt: 0.4 };
 
 interface ScoredEvent extends TimeSpan {
   probability: number;

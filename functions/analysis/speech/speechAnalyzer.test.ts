@@ -10,9 +10,9 @@ import {
 
 import { createSpeechAnalyzer } from './speechAnalyzer';
 
-const OPENING = getSpeechSource('Last year I led a project to improve our payment system');
-const RESULT = getSpeechSource('we cut customer problems in half');
-const CLOSING = getSpeechSource('which was good for the whole company');
+const OPENING = getSpeechSource('opening');
+const RESULT = getSpeechSource('result');
+const CLOSING = getSpeechSource('closing');
 const UM = `${getSpeechSource('um')},atempo=0.6,volume=0.6`;
 const UH = `${getSpeechSource('uh')},atempo=0.5,volume=0.6`;
 const STEADY_ANSWER = concatenateSources(OPENING, RESULT, CLOSING);
@@ -42,9 +42,7 @@ beforeAll(async () => {
 
 describe('transcript', () => {
   it('holds the spoken words', () => {
-    expect(steadySpeech.words.map(word => word.text).join(' ')).toMatch(
-      /improve.*problems.*company/,
-    );
+    expect(steadySpeech.words.map(word => word.text).join(' ')).toMatch(/improve.*system.*company/);
   });
 
   it('times words from the start of the recording', async () => {
@@ -147,9 +145,7 @@ describe('delivery', () => {
   });
 
   it('rates a varied voice above a monotone voice', async () => {
-    const variedSpeech = await analyzeSource(
-      getSpeechSource('Last year I led a project to improve our payment system', 'rms'),
-    );
+    const variedSpeech = await analyzeSource(getSpeechSource('varied'));
 
     expect(variedSpeech.expressiveness - steadySpeech.expressiveness).toBeGreaterThan(0.2);
   });

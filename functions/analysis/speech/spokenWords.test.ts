@@ -2,14 +2,12 @@ import { hasDetectableSpeech, mergeFilledPauses, removeStrayWords } from './spok
 
 /** Each word lasts half a second. */
 function createWords(sentence, startSec = 0) {
-  return sentence
-    .split(' ')
-    .map((text, index) => ({
-      text,
-      startSec: startSec + index / 2,
-      endSec: startSec + (index + 1) / 2,
-      confidence: 1,
-    }));
+  return sentence.split(' ').map((text, index) => ({
+    text,
+    startSec: startSec + index / 2,
+    endSec: startSec + (index + 1) / 2,
+    confidence: 1,
+  }));
 }
 
 function joinWords(words) {

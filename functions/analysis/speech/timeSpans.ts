@@ -1,6 +1,8 @@
 import type { TimeSpan } from '@/domain/feedback';
 import { SECOND_MS } from '@/domain/limits';
 
+const MICROSECONDS_PER_MS = 1000;
+
 export function getDurationSec(span: TimeSpan): number {
   return span.endSec - span.startSec;
 }
@@ -9,11 +11,19 @@ export function getOverlapSec(left: TimeSpan, right: TimeSpan): number {
   return Math.max(0, Math.min(left.endSec, right.endSec) - Math.max(left.startSec, right.startSec));
 }
 
+/** Rounds to microseconds first, so that floating-point error never decides a tie. */
+function roundToMilliseconds(timeSec: number): number {
+  const timeMicroseconds = Math.round(timeSec * SECOND_MS * MICROSECONDS_PER_MS);
+  return Math.round(timeMicroseconds / MICROSECONDS_PER_MS) / SECOND_MS;
+}
+
 /** Adds `offsetSec` to both times and rounds them to milliseconds. */
 export function shiftSpan<Span extends TimeSpan>(span: Span, offsetSec: number): Span {
-  const shiftTime = (timeSec: number): number =>
-    Math.round((timeSec + offsetSec) * SECOND_MS) / SECOND_MS;
-  return { ...span, startSec: shiftTime(span.startSec), endSec: shiftTime(span.endSec) };
+  return {
+    ...span,
+    startSec: roundToMilliseconds(span.startSec + offsetSec),
+    endSec: roundToMilliseconds(span.endSec + offsetSec),
+  };
 }
 
 export function sortSpans<Span extends TimeSpan>(spans: readonly Span[]): Span[] {
