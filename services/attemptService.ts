@@ -19,7 +19,7 @@ import type { Recording } from '@/domain/recording';
 import { fetchAttemptPage, type AttemptCursor, type AttemptPage } from './attemptPages';
 import { callFunction, fetchDocument, sendRequest, type UserContext } from './requests';
 
-export const ATTEMPT_PAGE_SIZE = 20;
+const ATTEMPT_PAGE_SIZE = 20;
 
 /** Which of the user's own attempts a list shows. `isScored` also sorts best first. */
 export type AttemptFilter =

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 export const PAGE_GUTTER = 16;
-export const CARD_GAP = 12;
+const CARD_GAP = 12;
 export const MIN_TOUCH_SIZE = 44;
 
 export const layout = StyleSheet.create({

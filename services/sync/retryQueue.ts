@@ -6,7 +6,7 @@ import { MINUTE_MS, SECOND_MS } from '@/domain/limits';
 
 import { toServiceError, type ErrorReason, type ServiceError } from '../serviceError';
 
-export const FIRST_RETRY_DELAY_MS = 3 * SECOND_MS;
+const FIRST_RETRY_DELAY_MS = 3 * SECOND_MS;
 export const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 
 interface RetryQueueOptions {

@@ -13,8 +13,6 @@ export type RecorderState =
   | { phase: 'saved'; attemptId: string }
   | { phase: 'failed'; failure: CameraFailure };
 
-export type RecorderPhase = RecorderState['phase'];
-
 export type RecorderEvent =
   | { type: 'permissionGranted' }
   | { type: 'permissionDenied' }
@@ -39,7 +37,7 @@ export function isCapturing({ phase }: RecorderState): boolean {
   return phase === 'starting' || phase === 'recording' || phase === 'saving';
 }
 
-export function isBeforeCapture({ phase }: RecorderState): boolean {
+function isBeforeCapture({ phase }: RecorderState): boolean {
   return phase === 'narrating' || phase === 'preparing' || phase === 'waitingForCamera';
 }
 
