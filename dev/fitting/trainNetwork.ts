@@ -23,7 +23,7 @@ export interface TrainingExample {
   isPositive: boolean;
 }
 
-export interface TrainingOptions {
+interface TrainingOptions {
   hiddenUnitCount: number;
   stepCount: number;
 }

@@ -25,6 +25,7 @@ export interface SpeechAnalysis {
   /** The count that sets pace. It excludes filled pauses. */
   wordCount: number;
   fillers: Filler[];
+  /** Includes the silence before and after the answer if it dominates the recording. */
   longPauses: TimeSpan[];
   /** From the first word or filler to the last. */
   speakingSec: number;
