@@ -11,23 +11,22 @@ export const MIN_TREND_RESULT_COUNT = 4;
 export type ScoreName = SubScoreName | 'overall';
 export type Scores = Record<ScoreName, number>;
 
-/** Harmless differences between two recordings of one answer move a score by up to this much. */
-const OVERALL_NOISE_POINTS = 3;
-const SUB_SCORE_NOISE_POINTS = 5;
-/** One filler in a one-minute answer. */
-const FILLER_SCORE_NOISE_POINTS = 10;
-
-function getNoisePoints(name: ScoreName): number {
-  if (name === 'overall') {
-    return OVERALL_NOISE_POINTS;
-  }
-  return name === 'fillerWords' ? FILLER_SCORE_NOISE_POINTS : SUB_SCORE_NOISE_POINTS;
-}
+/** At least the 90th percentile of the changes under "Stability" in docs/feedback.md. */
+const NOISE_POINTS: Scores = {
+  overall: 3,
+  clarity: 5,
+  confidence: 5,
+  // One filler in a 30-second answer.
+  fillerWords: 20,
+  eyeContact: 5,
+  pace: 6,
+  relevance: 10,
+};
 
 /** Returns 0 for a change that does not exceed measurement noise. */
 export function computeScoreChange(name: ScoreName, previous: Scores, current: Scores): number {
   const change = current[name] - previous[name];
-  return Math.abs(change) > getNoisePoints(name) ? change : 0;
+  return Math.abs(change) > NOISE_POINTS[name] ? change : 0;
 }
 
 /** The mean of each score over a non-empty list. */
