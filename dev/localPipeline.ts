@@ -13,7 +13,7 @@ import { bundleWorkers } from '@/scripts/bundleWorkers';
 import { systemMediaTools } from './mediaTools';
 import { withTemporaryDirectory } from './temporaryDirectory';
 
-export const DEFAULT_QUESTION_ID = 'tell-me-about-yourself';
+const DEFAULT_QUESTION_ID = 'tell-me-about-yourself';
 
 /** Inside the checkout, so that the worker bundles resolve packages from its node_modules. */
 const BUILD_DIRECTORY = path.resolve(__dirname, '../build');

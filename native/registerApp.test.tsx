@@ -40,7 +40,9 @@ test('the release entry point injects the adapters and the configured project', 
   expect(dependencies.supportLinks.supportEmail).toBe('help@rehearsa.test');
   expect(firebase.auth.app.options.projectId).toBe('demo-release');
   expect(firebase.auth.emulatorConfig).toBeNull();
-  expect(firebase.functions.region).toBe('europe-west2');
+  expect(firebase.functions.customDomain).toBe(
+    'https://europe-west2-demo-release.cloudfunctions.net',
+  );
 });
 
 test("the development entry point injects the adapters and the emulators on Metro's host", () => {
