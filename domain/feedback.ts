@@ -63,3 +63,10 @@ export type FeedbackWarning = Feedback['warnings'][number];
 export type TimeSpan = z.infer<typeof timeSpanSchema>;
 export type Word = z.infer<typeof wordSchema>;
 export type TimelineEvent = z.infer<typeof timelineEventSchema>;
+
+export function countCovered(items: readonly { isCovered: boolean }[]): {
+  covered: number;
+  total: number;
+} {
+  return { covered: items.filter(item => item.isCovered).length, total: items.length };
+}

@@ -6,7 +6,7 @@ import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Caption, Text } from '@/components/Text';
-import type { Feedback } from '@/domain/feedback';
+import { countCovered, type Feedback } from '@/domain/feedback';
 import { layout } from '@/styles/layout';
 
 interface ChecklistProps {
@@ -22,12 +22,7 @@ function Checklist({ title, items }: ChecklistProps): ReactNode {
         <Text variant="cardTitle" style={layout.fill}>
           {title}
         </Text>
-        <Caption>
-          {t('coverage.count', {
-            covered: items.filter(item => item.isCovered).length,
-            total: items.length,
-          })}
-        </Caption>
+        <Caption>{t('coverage.count', countCovered(items))}</Caption>
       </View>
       {items.map(({ label, isCovered }) => (
         <View key={label} style={layout.topAlignedRow}>

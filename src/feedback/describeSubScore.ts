@@ -1,17 +1,13 @@
 import type { TFunction } from 'i18next';
 
 import { formatDuration } from '@/domain/duration';
-import type { Feedback } from '@/domain/feedback';
+import { countCovered, type Feedback } from '@/domain/feedback';
 import {
   computeRatePerMinute,
   MAX_IDEAL_WPM,
   MIN_IDEAL_WPM,
   type SubScoreName,
 } from '@/domain/scores';
-
-function countCovered(items: { isCovered: boolean }[]): { covered: number; total: number } {
-  return { covered: items.filter(item => item.isCovered).length, total: items.length };
-}
 
 /** One sentence on what was measured for `name`, with this answer's figures. */
 export function describeSubScore(
